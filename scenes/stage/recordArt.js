@@ -1,0 +1,138 @@
+import { CLOSE, GROUP, JOINT, PICTURE } from "../kit/place.js";
+import { createShapePainter, transformOf } from "./shapePainter.js";
+
+const FADE_LEVELS = 12;
+// How far past its resting outline a jointed part may reach, as a share of its longer side.
+const JOINT_REACH = 0.35;
+
+const hasJoints = (node) => node.kind === "joint" || Boolean(node.children?.some(hasJoints));
+
+/** The corners of every shape under `node`, in its parent's coordinates. */
+function cornersOf(node, painter) {
+  if (!node.children) {
+    const { x, y, width, height } = painter.boxOf(node);
+    const margin = (node.strokeWidth ?? 0) / 2 + 1;
+    const spanX = (node.rotate ? Math.hypot(width, height) : width) / 2 + margin;
+    const spanY = (node.rotate ? Math.hypot(width, height) : height) / 2 + margin;
+    return boxCorners(x + width / 2 - spanX, y + height / 2 - spanY, spanX * 2, spanY * 2);
+  }
+  if (node.children.length === 0) return [];
+  const { x, y, rotate, scaleX, scaleY } = transformOf(node);
+  const cos = Math.cos((rotate * Math.PI) / 180);
+  const sin = Math.sin((rotate * Math.PI) / 180);
+  return boxCorners(...boundsOf(node.children, painter)).map(([px, py]) => [
+    x + px * scaleX * cos - py * scaleY * sin,
+    y + px * scaleX * sin + py * scaleY * cos,
+  ]);
+}
+
+function boxCorners(x, y, width, height) {
+  return [0, 1, 2, 3].map((corner) => [x + (corner % 2) * width, y + (corner >> 1) * height]);
+}
+
+function boundsOf(nodes, painter) {
+  const corners = nodes.flatMap((node) => cornersOf(node, painter));
+  if (corners.length === 0) return [0, 0, 0, 0];
+  const xs = corners.map(([x]) => x);
+  const ys = corners.map(([, y]) => y);
+  const left = Math.min(...xs);
+  const top = Math.min(...ys);
+  return [left, top, Math.max(...xs) - left, Math.max(...ys) - top];
+}
+
+function compileMove([channel, move]) {
+  const { x = 0, y = 0, rotate = 0, scale = 0, scaleX = 0, scaleY = 0, rate = 0, phase = 0 } = move;
+  return { channel, x, y, rotate, scaleX: scale + scaleX, scaleY: scale + scaleY, rate, phase };
+}
+
+/**
+ * Turns a scene's art, a tree of objects and arrays with kit/shapes.js values for leaves, into the
+ * same tree of things that kit/place.js can draw. Numbers and strings pass through.
+ */
+export function recordArt(Skia, description) {
+  const painter = createShapePainter(Skia);
+  const owned = [];
+  const own = (object) => {
+    owned.push(object);
+    return object;
+  };
+  const recorder = Skia.PictureRecorder();
+  const veil = own(Skia.Paint());
+
+  function recordPicture(nodes, opacity) {
+    const canvas = recorder.beginRecording(Skia.XYWHRect(...boundsOf(nodes, painter)));
+    for (const node of nodes) painter.draw(canvas, node, opacity);
+    return own(recorder.finishRecordingAsPicture());
+  }
+
+  function opening(node) {
+    if (node.kind !== "joint") {
+      const clip = node.clip ? own(painter.makeOutline(node.clip)) : null;
+      return { op: GROUP, ...transformOf(node), clip };
+    }
+    const { at, show = null, hide = null } = node;
+    const moves = Object.entries(node.moves).map(compileMove);
+    return { op: JOINT, x: at[0], y: at[1], show, hide, moves };
+  }
+
+  // Neighbouring still shapes share one picture; a joint, or a group around one, brackets its own.
+  function compileSteps(nodes, opacity, steps) {
+    let still = [];
+    const flush = () => {
+      if (still.length > 0) steps.push({ op: PICTURE, picture: recordPicture(still, opacity) });
+      still = [];
+    };
+    for (const node of nodes) {
+      if (hasJoints(node)) {
+        flush();
+        const step = opening(node);
+        steps.push(step);
+        compileSteps(node.children, opacity * (node.opacity ?? 1), steps);
+        step.closesAt = steps.push({ op: CLOSE }) - 1;
+      } else {
+        still.push(node);
+      }
+    }
+    flush();
+    return steps;
+  }
+
+  function compilePart(node) {
+    const [x, y, width, height] = boundsOf([node], painter);
+    const reach = hasJoints(node) ? Math.max(width, height) * JOINT_REACH : 0;
+    const bounds = Skia.XYWHRect(x - reach, y - reach, width + reach * 2, height + reach * 2);
+    return { steps: compileSteps([node], 1, []), bounds, veil };
+  }
+
+  function compileShader({ source }) {
+    const effect = Skia.RuntimeEffect.Make(source);
+    if (!effect) throw new Error("A scene's shader does not compile");
+    return { effect: own(effect), paint: own(Skia.Paint()) };
+  }
+
+  const compilers = {
+    brush: (node) => own(painter.makeBrush(node)),
+    outline: (node) => own(painter.makeOutline(node.shape)),
+    pen: () => own(Skia.PathBuilder.Make()),
+    shader: compileShader,
+    fading: ({ children }) => ({
+      levels: Array.from({ length: FADE_LEVELS }, (_, level) =>
+        recordPicture(children, (level + 1) / FADE_LEVELS),
+      ),
+    }),
+  };
+
+  function compile(value) {
+    if (Array.isArray(value)) return value.map(compile);
+    if (value === null || typeof value !== "object") return value;
+    if (value.kind) return (compilers[value.kind] ?? compilePart)(value);
+    return Object.fromEntries(Object.entries(value).map(([name, item]) => [name, compile(item)]));
+  }
+
+  try {
+    return { art: compile(description), dispose: () => owned.forEach((item) => item.dispose()) };
+  } finally {
+    painter.dispose();
+    recorder.dispose();
+  }
+}

@@ -7,8 +7,8 @@ import { collectTouches, createContacts, MAX_CONTACTS } from "./contacts.js";
 export const SHORT_SIDE = 390;
 const LONGEST_STEP = 1 / 20;
 const CALM_SPEED = 1 / 3;
-// Tilt is followed slowly, so that shaking the phone cannot make a scene flicker.
-const TILT_RATE = 2.5;
+// Tilt is smoothed twice, so that shaking the phone cannot make a scene flicker.
+const TILT_RATE = 4;
 
 export function sceneSize(screen) {
   const pointsPerUnit = Math.min(screen.width, screen.height) / SHORT_SIDE;
@@ -33,11 +33,12 @@ export function startRun(scene, screen, seed, inputs, previous) {
   return {
     world: Object.assign(stage, size, own),
     input: { touches, touchCount: 0, idle: 0, realDt: 0 },
+    lean: { x: 0, y: 0 },
   };
 }
 
 export function advanceRun(scene, run, senses, seconds, emit) {
-  const { world, input } = run;
+  const { world, input, lean } = run;
   input.realDt = clamp(seconds, 0, LONGEST_STEP);
   collectTouches(senses.contacts, input, world.pointsPerUnit);
   input.idle = input.touchCount > 0 ? 0 : input.idle + input.realDt;
@@ -45,8 +46,10 @@ export function advanceRun(scene, run, senses, seconds, emit) {
   const dt = senses.calm ? input.realDt * CALM_SPEED : input.realDt;
   world.calm = senses.calm;
   world.time += dt;
-  world.tiltX = approach(world.tiltX, senses.calm ? 0 : senses.tiltX, TILT_RATE, input.realDt);
-  world.tiltY = approach(world.tiltY, senses.calm ? 0 : senses.tiltY, TILT_RATE, input.realDt);
+  lean.x = approach(lean.x, senses.calm ? 0 : senses.tiltX, TILT_RATE, input.realDt);
+  lean.y = approach(lean.y, senses.calm ? 0 : senses.tiltY, TILT_RATE, input.realDt);
+  world.tiltX = approach(world.tiltX, lean.x, TILT_RATE, input.realDt);
+  world.tiltY = approach(world.tiltY, lean.y, TILT_RATE, input.realDt);
   if (scene.step) scene.step(world, dt, input, emit);
 }
 

@@ -46,18 +46,19 @@ export function simulate(scene, options = {}) {
 
 /** A simulation that can also be drawn, at `scale` pixels a point. Dispose of it afterwards. */
 export function createPlayback(Skia, scene, options = {}) {
-  const { scale = 1, inputs = {} } = options;
+  const { scale = 1, inputs = {}, copyArt = (art) => art } = options;
   const simulation = simulate(scene, options);
   const width = Math.floor(simulation.screen.width * scale);
   const height = Math.floor(simulation.screen.height * scale);
   const recorded = recordArt(Skia, scene.art(runs.sceneSize(simulation.screen), inputs));
+  const art = copyArt(recorded.art);
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.scale(scale, scale);
 
   function capture(read) {
     canvas.clear(Skia.Color("#00000000"));
-    simulation.drawOn(canvas, recorded.art);
+    simulation.drawOn(canvas, art);
     const image = surface.makeImageSnapshot();
     const result = read(image);
     image.dispose();
@@ -68,7 +69,7 @@ export function createPlayback(Skia, scene, options = {}) {
     ...simulation,
     width,
     height,
-    art: recorded.art,
+    art,
     /** The current frame as RGBA bytes. */
     pixels: () => capture((image) => image.readPixels()),
     png: () => capture((image) => image.encodeToBytes()),

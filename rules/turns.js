@@ -1,0 +1,9 @@
+/** Returns a function that runs asynchronous jobs one after another, whether or not they fail. */
+export function createTurns() {
+  let last = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,37 @@
+import { configureStore } from "@reduxjs/toolkit";
+
+import { createTurns } from "../rules/turns.js";
+import { createSaveQueue } from "./saveQueue.js";
+import app, { showToast } from "./slices/app.js";
+import player from "./slices/player.js";
+import records from "./slices/records.js";
+
+/** Thunks get the services as their extra argument, with the save queue and the reminders' turns. */
+export function createStore(services) {
+  const saves = createSaveQueue({
+    database: services.database,
+    getRecords: () => store.getState().records,
+    onSaved: () => services.system.refreshWidgets(),
+    onFailed: () => store.dispatch(showToast("error", "saveFailed")),
+  });
+
+  const saveChanges = (api) => (next) => (action) => {
+    const before = api.getState().records;
+    const result = next(action);
+    if (api.getState().records !== before) saves.save();
+    return result;
+  };
+
+  const store = configureStore({
+    reducer: { app, player, records },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, saves, inReminderTurn: createTurns() } },
+        // Both walk the whole history on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(saveChanges),
+    devTools: false,
+  });
+  return store;
+}

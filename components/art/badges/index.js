@@ -1,13 +1,26 @@
-import { circle, group, linear, part } from "../../../scenes/kit/shapes.js";
-import { sealHead } from "../mascot.js";
+import { FLIGHT } from "./flight.js";
+import { FRAMES, medal, TOP_RANK } from "./frame.js";
+import { GARDEN } from "./garden.js";
+import { champion, explorer, hero } from "./pup.js";
+import { SPACE } from "./space.js";
+import { SUNSHINE } from "./sunshine.js";
 
-const ENAMEL = { sessions: "#4DB884", streak: "#FF8A70", totalMinutes: "#4C7FE8" };
+const FAMILIES = {
+  sessions: { frame: FRAMES.flower, pictures: GARDEN },
+  streak: { frame: FRAMES.sun, pictures: SUNSHINE },
+  totalMinutes: { frame: FRAMES.hexagon, pictures: [...FLIGHT, ...SPACE] },
+};
 
-/** The medal for an entry of MILESTONES, within 100 of the origin. */
-export function badge(milestone) {
-  return part(
-    circle(0, 0, 88, linear(["#FFE9A8", "#F0A92E"])),
-    circle(0, 0, 76, ENAMEL[milestone.kind] ?? "#8B6BE0"),
-    group({ scale: 0.7, y: 4 }, sealHead("delighted")),
-  );
+const ONE_OFFS = {
+  "dayMinutes-30": { rank: 4, picture: hero },
+  explorer: { rank: 6, picture: explorer },
+  pro: { rank: TOP_RANK, picture: champion },
+};
+
+/** The medal for an entry of MILESTONES, within 100 of the origin on both axes. */
+export function badge({ id, kind, level }) {
+  if (id in ONE_OFFS) return medal(FRAMES.shield, ONE_OFFS[id].rank, ONE_OFFS[id].picture());
+  const { frame, pictures } = FAMILIES[kind];
+  const rank = Math.round((level / (pictures.length - 1)) * TOP_RANK);
+  return medal(frame, rank, pictures[level]());
 }

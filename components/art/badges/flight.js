@@ -3,6 +3,7 @@ import { cloud, heart } from "../../../scenes/art/scenery.js";
 import {
   circle,
   ellipse,
+  glow,
   group,
   line,
   mirrored,
@@ -24,7 +25,6 @@ import {
   shine,
   sky,
   tilted,
-  VIOLET,
   WHITE,
   YELLOW,
 } from "./motifs.js";
@@ -61,13 +61,13 @@ const bunch = () => ({
 });
 
 function kite() {
-  const panel = (corners, fill) => soft(`M0-14L${corners}Z`, fill, 3);
+  const panel = (corners, fill) => soft(`M0-14L${corners}Z`, fill, 0.6);
   const tie = (colour) => mirrored(soft("M0 0L7-4V4Z", colour, 2.5));
   return {
     inside: [
       sky("#2F97F0", "#BDE8FF"),
       clouds([46, 46, 0.58], [-54, -26, 0.34]),
-      line("M-8 34C-12 60-36 56-40 38S-52 12-66 18", WHITE, 2.2),
+      line("M-9 36C-14 62-36 56-40 38S-52 12-66 18", WHITE, 2.2),
       scatter(tie("#FF6B81"), [-17, 49, 1, 56]),
       scatter(tie("#FFDF66"), [-39, 40, 1, -20]),
       scatter(tie("#8561E6"), [-50, 20, 1, -48]),
@@ -75,16 +75,15 @@ function kite() {
     raised: at(
       9,
       -14,
-      1,
+      1.08,
       tilted(
         20,
-        panel("0-54-40-14", CORAL),
-        panel("0-54 40-14", MINT),
-        panel("0 50-40-14", VIOLET),
-        panel("0 50 40-14", CORAL),
-        line("M0-54V50M-40-14H40", "#FFF6D6", 3),
-        circle(0, -8, 23, YELLOW),
-        face(0, -10, 0.78, "excited"),
+        soft("M0-52L40-14 0 50-40-14Z", "#F0506C", 8),
+        panel("0-51-39-14", "#FFDB5C"),
+        panel("0-51 39-14", "#FFF8DC"),
+        panel("0 48-39-14", "#FFF1C4"),
+        panel("0 48 39-14", "#FFCB45"),
+        face(0, -12, 1, "excited"),
       ),
     ),
   };
@@ -101,17 +100,23 @@ function hoppingCloud() {
       [-13, 12],
       [13, 12],
     );
-  const boot = part(line("M0-12V4", WHITE, 5), soft("M-4 2H4V8Q13 8 13 14H-4Z", YELLOW, 4));
+  const boot = part(line("M0-12V4", WHITE, 5), soft("M-4 2H4V8Q13 8 13 14H-4Z", CORAL, 5));
   return {
     inside: [
       sky("#5C7CF0", "#F7C4E6"),
       scatter(cloud(WHITE, "#E3D6FF"), [-40, 56, 0.6], [46, 56, 0.54], [2, 76, 0.5]),
-      scatter(boot, [-20, 22, 1, 42], [20, 19, 1, -34]),
+      scatter(boot, [-18, 19, 1, 42], [19, 16, 1, -34]),
       at(
         0,
         -18,
         0.96,
-        tilted(-8, at(0, 3, 1, puffs("#C3D0FA")), puffs(WHITE), face(0, 1, 1.15, "delighted")),
+        tilted(
+          -8,
+          at(0, 3, 1, puffs("#C3D0FA")),
+          puffs(volume(WHITE, "#E0E8FF")),
+          ellipse(0, -2, 48, 32, glow(WHITE, 0.75)),
+          face(0, 1, 1.15, "delighted"),
+        ),
       ),
       glints([48, -38, 0.8], [-54, 20, 0.7], [14, -60, 0.6]),
     ],
@@ -124,7 +129,7 @@ function hotAirBalloon() {
   const gore = (scaleX, fill) => group({ scaleX }, path(envelope, fill));
   return {
     inside: [
-      sky("#6A5BD6", [0.55, "#F59CB8"], "#FFE0A3"),
+      sky("#2F45B5", [0.4, "#7C74E3"], [0.7, "#F59CB8"], "#FFE0A3"),
       scatter(cloud(WHITE, "#FFD9DE"), [-48, 42, 0.52], [52, 32, 0.44]),
       mirrored(line("M12 20L10 40", "#84502F", 1.8)),
       soft("M-12 42H12L10 56H-10Z", volume("#E9B277", "#A8683A"), 5),

@@ -29,7 +29,7 @@ export const TOP_RANK = FIRST_RANK_WITH.crown;
 
 const WINDOW = 70;
 const RIM = 84;
-const SILVER = { light: "#FAFCFF", middle: "#C9D6EE", dark: "#93A5CC", edge: "#7587B3" };
+const SILVER = { light: "#F4F8FF", middle: "#C0CEEA", dark: "#93A5CC", edge: "#7587B3" };
 const GOLD = { light: "#FFF4BF", middle: "#FFD05A", dark: "#EBA226", edge: "#BF7817" };
 
 /** Gives the path data of a round-cornered polygon for any radius. */
@@ -57,28 +57,58 @@ export const FRAMES = {
     shape: scalable("M0-100C55-100 100-55 100 0S55 100 0 100-100 55-100 0-55-100 0-100Z"),
     enamel: { light: "#7BDDA0", dark: "#1F9462" },
     ribbon: { light: "#FF9DB8", dark: "#E04C7C" },
+    jewels: [
+      [43, -64],
+      [64, -43],
+    ],
     scallops: (enamel) => around(18, scallop(80, 15, enamel)),
   },
   sun: {
     shape: polygon(8, 0.5, 1.065),
     enamel: { light: "#FFA873", dark: "#EE5557" },
     ribbon: { light: "#6FE0DA", dark: "#1A9BAE" },
+    jewels: [
+      [43, -64],
+      [64, -43],
+    ],
     scallops: (enamel) => around(16, ray(96, enamel)),
   },
   hexagon: {
     shape: polygon(6, 0, 1.115),
     enamel: { light: "#86B4FF", dark: "#3562D6" },
     ribbon: { light: "#FF9599", dark: "#DE425C" },
+    jewels: [
+      [39, -63],
+      [65, -48],
+    ],
     scallops: (enamel) =>
       around(6, mirrored(tilted(20, scallop(78, 14, enamel))), scallop(84, 14, enamel)),
   },
   shield: {
     shape: scalable(
-      "M0-102C26-102 60-96 84-86Q97-81 97-66V4C97 58 52 92 10 107Q0 110-10 107C-52 92-97 58-97 4V-66Q-97-81-84-86C-60-96-26-102 0-102Z",
+      "M-10 107C-52 92-97 58-97 4V-66Q-97-81-84-86C-60-96-26-102 0-102S60-96 84-86Q97-81 97-66V4C97 58 52 92 10 107Q0 110-10 107Z",
     ),
     enamel: { light: "#B99AFF", dark: "#7048D4" },
     ribbon: { light: "#C4A8FF", dark: "#7A52DC" },
-    scallops: () => null,
+    jewels: [
+      [44, -73],
+      [71, -62],
+    ],
+    scallops: (enamel) =>
+      mirrored(
+        scatter(
+          scallop(0, 13, enamel),
+          [12, -82],
+          [35, -79, 1, 12],
+          [57, -73, 1, 22],
+          [76, -60, 1, 60],
+          [78, -36, 1, 90],
+          [78, -13, 1, 90],
+          [78, 10, 1, 95],
+          [72, 33, 1, 115],
+          [59, 53, 1, 130],
+        ),
+      ),
   },
 };
 
@@ -108,6 +138,11 @@ function bow({ light, dark }) {
     path("M0 0Q14-7 20-3 14 3 0 0Z", dark),
   );
 }
+
+const knot = ({ light, dark }) => [
+  circle(0, 0, 10, dark),
+  at(0, 0, 0.36, heart(linear([WHITE, light]))),
+];
 
 function laurels(pairs) {
   const leaf = part(
@@ -162,7 +197,6 @@ function crown(stone) {
 export function medal(frame, rank, { inside, raised }) {
   const has = (ornament) => rank >= FIRST_RANK_WITH[ornament];
   const { shape, enamel, ribbon } = frame;
-  const jewel = (angle) => tilted(angle, at(0, -79, 0.58, gem(ribbon)));
   const plainScale = has("scallops") ? 0.98 : 1.04;
   return part(
     group(
@@ -177,18 +211,17 @@ export function medal(frame, rank, { inside, raised }) {
         at(0, 1.5, 1, line(shape(WINDOW + 1), "#12284F26", 4)),
       ),
       has("laurels") && laurels(rank),
-      has("jewels") && mirrored(jewel(34), jewel(56)),
+      has("jewels") && mirrored(scatter(at(0, 0, 0.58, gem(ribbon)), ...frame.jewels)),
       raised,
-      has("ribbons") &&
-        at(0, 84, 1, bow(ribbon), has("gem") ? gem(ribbon) : at(0, 0, 0.6, heart(YELLOW))),
+      has("ribbons") && at(0, 84, 1, bow(ribbon), has("gem") ? gem(ribbon) : knot(ribbon)),
       has("crown") && at(0, -86, 1, crown(ribbon)),
       has("sparkles") &&
         scatter(
           sparkle(11, "#FFC93C"),
-          [-84, -80, 1.1],
-          [-64, -96, 0.6],
-          [86, -78, 0.9],
-          [98, -58, 0.55],
+          [-89, -85, 1.1],
+          [-66, -98, 0.6],
+          [89, -84, 0.9],
+          [100, -60, 0.55],
           [-92, 72, 0.6],
           [93, 72, 0.7],
         ),

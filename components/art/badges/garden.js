@@ -1,6 +1,6 @@
 // The pictures for numbers of sessions: a garden that grows from one seed.
-import { contactShadow } from "../../../scenes/art/face.js";
-import { flower, grassTuft } from "../../../scenes/art/scenery.js";
+import { contactShadow, INK } from "../../../scenes/art/face.js";
+import { flower } from "../../../scenes/art/scenery.js";
 import {
   circle,
   ellipse,
@@ -38,6 +38,7 @@ import {
 } from "./motifs.js";
 
 const STEM = "#3BA55C";
+const CLAY = volume("#FFB085", "#E36F48");
 const BARK = volume("#C48A58", "#84502F");
 
 const meadow = (top, horizon) => [
@@ -78,14 +79,15 @@ const BEE = part(
     circle(0, 0, 13, YELLOW),
     line("M0-10Q3 0 0 10M7-10Q10 0 7 10", "#5B4038", 3.4),
   ),
-  circle(-7, -2, 1.7, "#1B2B52"),
-  line("M-9 3Q-7 5-5 3", "#1B2B52", 1),
+  circle(-7, -2, 1.7, INK),
+  line("M-9 3Q-7 5-5 3", INK, 1),
 );
 
 const seed = () => ({
   inside: [
-    meadow("#4FA9F5", "#BFE9FF"),
-    clouds([-56, 0, 0.36], [58, -16, 0.3]),
+    meadow("#2A6FE6", "#6FC6FF"),
+    at(0, -10, 1, beams("#FFFFFF1C")),
+    daisies([-54, 31, 0.5], [55, 28, 0.5]),
     ellipse(0, 36, 39, 34, volume("#E3EEFF", "#96B6F0")),
     at(0, -14, 0.56, tilted(-6, sealHead("curious"))),
     soil(50),
@@ -116,32 +118,44 @@ const sprout = () => ({
   ],
 });
 
+const LADYBIRD = part(
+  circle(-7, 1, 4.4, INK),
+  path("M-7 5C-9-10 11-10 9 5Z", CORAL),
+  scatter(circle(0, 0, 1.5, INK), [-2, 1], [2, -3], [5, 2]),
+  circle(-9, 0, 1.2, WHITE),
+);
+
 const pottedPlant = () => ({
   inside: [
     meadow("#7CCBFA", "#E9F9FF"),
-    clouds([-54, 14, 0.36]),
     contactShadow(0, 61, 38),
-    line("M0 16Q-5-12 0-40", STEM, 5.5),
-    scatter(LEAF, [-1, 6, 1.15, -70], [-1, 2, 1.15, 68], [-2, -16, 1, -54], [-2, -20, 1, 52]),
-    soft("M-24 24H24L18 58H-18Z", volume("#FFB085", "#E36F48"), 7),
-    rect(-27, 22, 54, 6, "#B84F2E4D"),
-    rect(-32, 11, 64, 14, volume("#FFBE96", "#EE7E54"), { radius: 6 }),
-    face(0, 39, 0.78, "excited"),
+    line("M0 16Q-4-12 0-34", STEM, 5.5),
     scatter(
-      path("M0-7C7 2 5 6 0 6S-7 2 0-7Z", volume("#FFFFFF", "#4FA9F5")),
-      [49, -30],
-      [57, 2, 0.8],
-      [-50, -32, 0.9],
+      LEAF,
+      [-1, 4, 1.1, -64],
+      [-1, 2, 1.1, 62],
+      [-2, -16, 0.95, -50],
+      [-2, -18, 0.95, 50],
+      [0, -30, 0.88, 2],
     ),
-    scatter(grassTuft(STEM), [-40, 52, 0.8], [41, 51, 0.8]),
+    mirrored(
+      line("M24 38Q48 42 47 22", "#EE8558", 7),
+      circle(36, 33, 6, "#EE8558"),
+      circle(46, 19, 6.5, CLAY),
+    ),
+    soft("M-25 24H25L19 58H-19Z", CLAY, 7),
+    rect(-28, 22, 56, 6, "#B84F2E4D"),
+    rect(-32, 11, 64, 14, CLAY, { radius: 6 }),
+    face(0, 39, 0.86, "excited"),
+    scatter(LADYBIRD, [28, -16, 1.1, -12]),
+    glints([-48, -34], [46, -38, 0.8]),
   ],
-  raised: scatter(LEAF, [0, -35, 1.1, 4]),
 });
 
 const bud = () => ({
   inside: [
-    meadow("#9C8CF0", "#FFE6E6"),
-    halo(0, -14, 62, WHITE),
+    meadow("#5C63D9", "#D9D2FF"),
+    halo(0, -14, 58, WHITE, 0.5),
     line("M2 14Q-3 44 0 72", STEM, 6.5),
     scatter(LEAF, [0, 66, 1.25, -52], [0, 64, 1.2, 54]),
     at(
@@ -185,7 +199,7 @@ const flowerBed = () => ({
     at(-38, 17, 0.58, tilted(-14, blossom(7, "#FFB8CC", "#F0508A", "delighted"))),
     at(39, 19, 0.55, tilted(14, blossom(8, "#D5C2FF", "#8561E6", "content"))),
   ],
-  raised: at(55, -36, 0.95, tilted(-14, BEE)),
+  raised: at(52, -21, 0.8, tilted(-14, BEE)),
 });
 
 function oak() {
@@ -208,7 +222,7 @@ function oak() {
     );
   return {
     inside: [
-      meadow("#FFC46B", "#FFF6D6"),
+      meadow("#FF8F8F", "#FFF0BF"),
       contactShadow(0, 60, 40),
       path("M-15 10Q-8 44-25 59Q-12 62-6 58 0 64 7 58 14 62 25 59 8 44 15 10Z", BARK),
       line("M-4 30Q-3 42-7 50M5 34Q5 42 7 47", "#84502F99", 1.6),
@@ -216,7 +230,7 @@ function oak() {
       rect(28, 41, 22, 4.5, CORAL, { radius: 2 }),
       daisies([-40, 44, 0.6], [-55, 30, 0.4]),
     ],
-    raised: [
+    raised: at(0, 1, 0.9, [
       at(0, 3.5, 1, crown("#23844C")),
       crown(GREEN),
       ellipse(0, -20, 50, 38, glow("#8FDE76", 0.7)),
@@ -229,7 +243,7 @@ function oak() {
         [24, -50, 0.85, -12],
         [-24, 6, 0.8, 6],
       ),
-    ],
+    ]),
   };
 }
 

@@ -19,7 +19,6 @@ import { seal, sealHead } from "../mascot.js";
 import {
   at,
   beams,
-  clouds,
   CORAL,
   glints,
   RAINBOW,
@@ -35,15 +34,15 @@ const onHead = (...children) => group({ x: -34, y: -14, rotate: -7 }, children);
 
 export const hero = () => ({
   inside: [
-    sky("#2B6FE8", "#8FD6FF"),
+    sky("#16247F", "#2F6FE8"),
     at(-16, 0, 1, beams("#FFFFFF26")),
-    clouds([-36, 62, 0.6], [38, 62, 0.6]),
+    scatter(star(7, YELLOW), [-14, 58, 0.8, -12], [40, -55, 0.9, 14]),
     glints([-50, -48], [12, -56, 0.7]),
   ],
   raised: at(
-    -8,
     -6,
-    0.47,
+    -7,
+    0.48,
     tilted(
       6,
       seal("delighted"),
@@ -70,21 +69,21 @@ export const hero = () => ({
 export function explorer() {
   const khaki = volume("#FFE9B8", "#D6A45C");
   const peak = part(
-    soft("M0 0L44 70H-44Z", linear(["#7F8FE0", "#B9D6F5"]), 5),
+    soft("M0 0L44 70H-44Z", linear(["#1F7F86", "#3DB58A"]), 5),
     soft("M0 0L12 19 4 16 0 22-5 16-12 19Z", WHITE, 5),
   );
   return {
     inside: [
-      sky("#25B3C4", [0.65, "#DDF9E8"]),
-      scatter(peak, [46, -32], [-56, -14, 0.8]),
-      line("M46-34V-52", "#84502F", 2),
-      soft("M47-52L59-47 47-42Z", CORAL, 2),
+      sky("#F5688F", [0.55, "#FFC98A"]),
+      scatter(peak, [48, -30], [-64, -2, 0.8]),
+      line("M48-32V-52", "#84502F", 2),
+      soft("M49-52L60-47 49-42Z", "#FFF0A8", 2),
       ellipse(0, 72, 110, 46, linear(["#8FDB78", [0.6, "#3BA55C"]])),
       contactShadow(6, 55, 58),
       at(
-        2,
-        4,
-        0.47,
+        6,
+        3,
+        0.5,
         seal("curious"),
         onHead(
           path("M-64-44C-66-116 66-116 64-44Z", khaki),
@@ -92,7 +91,7 @@ export function explorer() {
           path("M-62-64Q0-80 62-64L65-46H-65Z", "#E0614F"),
           path("M-94-34Q-70-62 0-62T94-34Q90-24 72-30 0-52-72-30-90-24-94-34Z", khaki),
         ),
-        line("M-72 46L-32 74 10 42", "#84502F", 5),
+        line("M-80 44Q-62 68-32 68T20 36", "#84502F", 5),
         at(
           -32,
           82,

@@ -14,6 +14,7 @@ import {
   soft,
   volume,
 } from "../../../scenes/kit/shapes.js";
+import { sealHead } from "../mascot.js";
 import {
   around,
   at,
@@ -48,7 +49,6 @@ const night = (top, bottom) => [
 
 /** About 110 wide. */
 const smilingStar = (mood) => [
-  halo(0, 0, 74, "#FFE9A8", 0.55),
   at(0, 3.5, 1, star(56, "#EE9A1F")),
   star(56, YELLOW),
   shine(-5, -35, 7, -62),
@@ -76,9 +76,9 @@ function rocket() {
         rect(-15, 28, 30, 10, "#8798C9", { radius: 4 }),
         hull,
         group({ clip: hull }, ellipse(0, -52, 30, 18, CORAL), rect(-30, 24, 60, 9, CORAL)),
-        circle(0, -5, 21, "#4C7FE8"),
-        circle(0, -5, 17.5, YELLOW),
-        at(0, -6, 1, tilted(-20, face(0, 0, 0.6, "excited"))),
+        circle(0, -5, 21.5, YELLOW),
+        circle(0, -5, 18, "#26339A"),
+        at(0, -4, 0.21, tilted(-20, sealHead("curious"))),
       ),
     ),
   };
@@ -101,7 +101,7 @@ const moon = () => ({
     scatter(cloud("#F1EEFF", "#A9A6F0"), [-42, 52, 0.54], [46, 53, 0.5]),
     line("M-57 6Q-50-46-4-48", "#FFE9A8", 2.6, { dash: [0.1, 6.5] }),
   ],
-  raised: at(16, -50, 0.42, tilted(20, smilingStar("excited"))),
+  raised: at(10, -53, 0.44, tilted(20, smilingStar("excited"))),
 });
 
 function planet() {
@@ -146,11 +146,11 @@ const shootingStar = () => ({
 
 const superstar = () => ({
   inside: [
-    rect(-84, -84, 168, 168, radial(["#FF9AC4", [0.55, "#A04FD6"], "#3B2A9E"])),
+    rect(-84, -84, 168, 168, radial([[0.25, "#F06BC0"], [0.6, "#7A35D1"], "#2B1F8C"])),
     beams("#FFFFFF2B"),
     tilted(36, around(5, glints([0, -55, 1.3]))),
   ],
-  raised: at(0, 3, 1.2, smilingStar("delighted")),
+  raised: at(0, 1, 1.1, smilingStar("delighted")),
 });
 
 export const SPACE = [rocket, moon, planet, shootingStar, superstar];

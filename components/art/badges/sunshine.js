@@ -38,7 +38,7 @@ const DISC = [circle(0, 0, 36, YELLOW), shine(-17, -22, 8)];
 function sun(rays) {
   const ray = (reach, fill) => around(rays, soft(`M-7-35L0-${reach}L7-35Z`, fill, 7));
   return [
-    halo(0, 0, 74, "#FFF6C9"),
+    halo(0, 0, 70, WHITE, 0.7),
     tilted(180 / rays, ray(46, "#FFCB45")),
     ray(54, "#FF9F38"),
     DISC,
@@ -68,7 +68,7 @@ const sevenRays = () => ({
   inside: [
     sky("#2F97F0", "#A8E2FF"),
     at(0, -3, 1.08, sun(7), face(0, -1, 1.15, "excited")),
-    clouds([-42, 56, 0.6], [46, 58, 0.56], [4, 70, 0.5]),
+    clouds([-42, 56, 0.6], [46, 58, 0.56], [2, 66, 0.6]),
   ],
 });
 
@@ -103,7 +103,7 @@ const rainbow = () => ({
       const radius = 59 - band * 6.2;
       return line(`M${-radius} 34V8A${radius} ${radius} 0 0 1 ${radius} 8V34`, colour, 6.8);
     }),
-    glints([-36, -54, 0.8], [38, -53, 0.7], [0, 58, 0.8]),
+    glints([-36, -54, 0.8], [38, -53, 0.7]),
   ],
   raised: mirrored(at(46, 41, 0.66, smilingCloud("content"))),
 });

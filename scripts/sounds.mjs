@@ -7,8 +7,8 @@ import { format, resolveConfig } from "prettier";
 import { ambience } from "./sounds/ambience.mjs";
 import { TAKES } from "./sounds/calls.mjs";
 import { chime, EFFECTS } from "./sounds/effects.mjs";
-import { encode, levelEffect, levelLoop, sprite } from "./sounds/master.mjs";
-import { envelopeOf } from "./sounds/signal.mjs";
+import { CLIP_LEAD, encode, levelEffect, levelLoop, sprite } from "./sounds/master.mjs";
+import { envelopeOf, mix } from "./sounds/signal.mjs";
 import { TUNES } from "./sounds/tunes.mjs";
 
 const FOLDER = new URL("../assets/sounds/", import.meta.url);
@@ -37,7 +37,7 @@ async function writeModule(url, code) {
 
 /** A mouth opens as far as the call is loud, and stays shut for its echo. */
 function mouthTrack(sound) {
-  const levels = envelopeOf(sound, 1 / MOUTH_RATE);
+  const levels = envelopeOf(mix([[CLIP_LEAD, sound]]), 1 / MOUTH_RATE);
   const loudest = Math.max(...levels);
   return levels.map((level) => {
     const opening = Math.max(0, level / loudest - MOUTH_SHUT_BELOW) / (1 - MOUTH_SHUT_BELOW);

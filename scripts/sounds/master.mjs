@@ -11,7 +11,11 @@ const INAUDIBLE = -44;
 const FRAME = 576 / RATE;
 // An MP3 frame borrows bits from those before it, so a clip is entered a little early.
 const RUN_UP = 0.034;
+const CODEC_DELAY = 1105 / RATE;
 const GAP = 0.4;
+
+/** The time from the start of a clip to its first sound. */
+export const CLIP_LEAD = RUN_UP + CODEC_DELAY;
 
 function scaled(sound, wanted) {
   const gain = Math.min(wanted, gainOf(CEILING) / peak(sound));

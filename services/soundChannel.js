@@ -9,6 +9,7 @@ const FADE_STEPS = 40;
 const DECODER_DELAY_MS = 50;
 const OVERRUN_MS = 60;
 const END_CHECKS = 6;
+const MISSED_SEEK_SEC = 0.5;
 
 const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -63,6 +64,8 @@ export function createChannel(source, volume) {
         // Without the zero tolerances, iOS lands wherever is quickest.
         await player.seekTo(from, 0, 0);
         if (!isCurrent()) return;
+        // Silence is better than the wrong animal.
+        if (Math.abs(player.currentTime - from) > MISSED_SEEK_SEC) return;
         player.volume = volume;
         start();
         // Playback can begin late, so the player's own position says when the clip is over.

@@ -1,0 +1,50 @@
+// Head-and-shoulders animals, for behind a wall or a window.
+import { circle, ellipse, group, joint, line, linear, part, path } from "../kit/shapes.js";
+import { animalHead, pawColour } from "./crowd/heads.js";
+
+export { CROWD_KINDS } from "./crowd/heads.js";
+
+const JUMPERS = {
+  bear: ["#FFDD75", "#F5B53D"],
+  rabbit: ["#FF93AE", "#EB6289"],
+  fox: ["#5AD3C4", "#2AA69F"],
+  panda: ["#FF8078", "#E8505B"],
+  koala: ["#FFB069", "#F2853F"],
+  mouse: ["#B79BF7", "#8A6BDD"],
+  lion: ["#6FA5FA", "#3F74DE"],
+  elephant: ["#FF8A80", "#E85A62"],
+};
+const SHOULDER = [21, -27];
+const RAISED = { rotate: -124, x: 5, y: -4 };
+const FLAPPING = { rotate: 15, rate: 1.7 };
+
+function arm(kind, raisedBy) {
+  const moving = (effect) => Object.fromEntries(raisedBy.map((channel) => [channel, effect]));
+  return joint(
+    { at: SHOULDER, ...moving(RAISED) },
+    joint(
+      { at: SHOULDER, ...moving(FLAPPING) },
+      line("M19-29Q24-19 22-8", JUMPERS[kind][1], 13),
+      circle(21, -7, 7.5, pawColour(kind)),
+    ),
+  );
+}
+
+/**
+ * One of CROWD_KINDS, about 90 wide and 105 high (the rabbit's ears reach 135), cut off flat at the
+ * origin. Besides an actor's own channels, `wave` waves one paw and `cheer` both; keep their sum
+ * within 1.
+ */
+export function crowdAnimal(kind) {
+  return part(
+    path("M-30 0C-32-26-22-40 0-40S32-26 30 0Z", linear(JUMPERS[kind])),
+    line("M-24-18Q0-12 24-18", "#FFFFFFB3", 5),
+    ellipse(0, -32, 20, 7, "#1B2B5224"),
+    joint(
+      { at: [0, -36], breath: { y: 1.2 }, lookX: { x: 2.5, rotate: 5 }, lookY: { y: 1.5 } },
+      group({ y: -62 }, animalHead(kind)),
+    ),
+    arm(kind, ["cheer", "wave"]),
+    group({ scaleX: -1 }, arm(kind, ["cheer"])),
+  );
+}

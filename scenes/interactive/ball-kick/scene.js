@@ -1,0 +1,27 @@
+import { crowdAnimal } from "../../art/crowd.js";
+import { pen } from "../../kit/shapes.js";
+import { balls } from "./art/balls.js";
+import { goal } from "./art/goal.js";
+import { keeper } from "./art/keeper.js";
+import { park } from "./art/park.js";
+import { party } from "./art/party.js";
+import { tiers } from "./art/pitch.js";
+import { layOut } from "./layout.js";
+
+export { draw } from "./draw.js";
+export { create, step } from "./world.js";
+
+export function art(size) {
+  const layout = layOut(size);
+  const seats = layout.tiers.flatMap((tier) => tier.seats);
+  return {
+    ...park(size, layout),
+    ...goal(layout),
+    ...party(),
+    tiers: tiers(size, layout),
+    fans: Object.fromEntries(seats.map(({ kind }) => [kind, crowdAnimal(kind)])),
+    keeper: keeper(),
+    balls: balls(),
+    pen: pen(),
+  };
+}

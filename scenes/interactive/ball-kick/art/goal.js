@@ -18,7 +18,7 @@ import {
 import { POST_RADIUS, STAR_SPACING, STARS_IN_ROW, starX } from "../layout.js";
 import { createNet, NET_COLUMNS, NET_ROWS } from "../net.js";
 
-const CORD = "#FFFFFF8F";
+const CORD = "#FFFFFFA6";
 const CORD_WIDTH = 1.7;
 
 /** The cords that cut something into `count` strips. `trace` draws one, a share of the way across. */
@@ -50,9 +50,9 @@ export function goalSides(layout) {
     rect(-goalHalf, bottom, goalHalf * 2, goalLine - bottom, linear(["#1D6A7E4D", "#1D6A7E1A"])),
     path(
       `M${-goalHalf} ${goalLine}V${crossbar}H${goalHalf}V${goalLine}L${back} ${bottom}H${-back}Z`,
-      "#3C6DCB",
+      "#5B8FE3",
     ),
-    rect(-back, top, back * 2, bottom - top, linear(["#4379D9", "#5592EC"])),
+    rect(-back, top, back * 2, bottom - top, linear(["#629DEE", "#78B4F7"])),
     line(roof, CORD, CORD_WIDTH),
     mirrored(
       line(side, CORD, CORD_WIDTH),

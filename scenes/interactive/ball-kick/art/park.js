@@ -75,14 +75,10 @@ export function park({ width }, layout) {
   const wide = width > 540;
   const clouds = tallSky
     ? [driftingCloud(84, horizon - 172, 0.9, 0), driftingCloud(width - 30, horizon - 90, 0.6, 0.4)]
-    : [-1, 1].map((side) =>
-        driftingCloud(
-          layout.centre + side * layout.goalHalf * 0.8,
-          Math.min(layout.crossbar - 4, horizon - 74),
-          0.72,
-          side / 4,
-        ),
-      );
+    : [
+        driftingCloud(width * 0.27, horizon - 124, 0.62, 0),
+        driftingCloud(width * 0.8, horizon - 118, 0.7, 0.4),
+      ];
   return {
     sky: part(
       rect(-1, -1, width + 2, horizon + 30, linear(["#72C4FA", [0.8, "#E2F6FF"]])),

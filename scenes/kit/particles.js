@@ -58,7 +58,7 @@ export function stepParticles(pool, dt) {
   }
 }
 
-/** `parts` is an array of `fading` parts. */
+/** `parts` is an array of parts without joints. */
 export function drawParticles(canvas, pool, parts) {
   for (let i = 0; i < pool.items.length; i++) {
     const item = pool.items[i];

@@ -1,24 +1,23 @@
 "worklet";
 // What a scene's `draw` puts recorded art on the canvas with.
 
-export const PICTURE = 0;
+export const SPRITE = 0;
 export const GROUP = 1;
 export const JOINT = 2;
 export const CLOSE = 3;
 
-const INTERSECT = 1;
 const AT_REST = { time: 0 };
 
 /** Saves the canvas and moves its origin. Balance it with `canvas.restore()`. */
 export function enter(canvas, x, y, scaleX = 1, scaleY = 1, rotation = 0) {
   canvas.save();
   canvas.translate(x, y);
-  if (rotation !== 0) canvas.rotate(rotation, 0, 0);
+  if (rotation !== 0) canvas.rotate(rotation);
   if (scaleX !== 1 || scaleY !== 1) canvas.scale(scaleX, scaleY);
 }
 
 export function clipTo(canvas, outline) {
-  canvas.clipPath(outline, INTERSECT, true);
+  canvas.clipPath(outline);
 }
 
 function enterJoint(canvas, joint, channels) {
@@ -55,8 +54,8 @@ function isHidden(joint, channels) {
 function runSteps(canvas, steps, channels) {
   for (let i = 0; i < steps.length; i++) {
     const step = steps[i];
-    if (step.op === PICTURE) {
-      canvas.drawPicture(step.picture);
+    if (step.op === SPRITE) {
+      canvas.drawSprite(step, 1);
     } else if (step.op === CLOSE) {
       canvas.restore();
     } else if (step.op === GROUP) {
@@ -70,16 +69,18 @@ function runSteps(canvas, steps, channels) {
   }
 }
 
-/** Draws a part at the origin, its joints driven by `channels`, which holds at least `time`. */
+/**
+ * Draws a part at the origin, its joints driven by `channels`, which holds at least `time`. Fading
+ * a part without joints costs nothing; one with joints fades through a layer.
+ */
 export function drawPart(canvas, part, channels, alpha = 1) {
-  if (part.levels !== undefined) {
-    const level = Math.round(Math.min(1, alpha) * part.levels.length) - 1;
-    if (level >= 0) canvas.drawPicture(part.levels[level]);
+  if (alpha <= 0.01) return;
+  if (part.steps.length === 1) {
+    canvas.drawSprite(part.steps[0], alpha);
   } else if (alpha >= 0.99) {
     runSteps(canvas, part.steps, channels);
-  } else if (alpha > 0.01) {
-    part.veil.setAlphaf(alpha);
-    canvas.saveLayer(part.veil, part.bounds);
+  } else {
+    canvas.saveFaded(alpha, part.bounds);
     runSteps(canvas, part.steps, channels);
     canvas.restore();
   }

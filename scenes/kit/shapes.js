@@ -92,14 +92,6 @@ export function joint({ at = [0, 0], show, hide, ...moves }, ...children) {
 }
 
 /**
- * A small part without joints that is often drawn half transparent, such as a particle. It is
- * recorded at several opacities, so fading it costs nothing; any other part fades through a layer.
- */
-export function fading(...children) {
-  return { kind: "fading", children: flatten(children) };
-}
-
-/**
  * A Skia paint, for geometry that changes every frame. Takes `strokeWidth` to stroke, `opacity`,
  * and the `box` ({ x, y, width, height }) that a gradient spans.
  */

@@ -1,11 +1,17 @@
-import { CLOSE, GROUP, JOINT, PICTURE } from "../kit/place.js";
+import { CLOSE, GROUP, JOINT, SPRITE } from "../kit/place.js";
 import { createShapePainter, transformOf } from "./shapePainter.js";
 
-const FADE_LEVELS = 12;
 // How far past its resting outline a jointed part may reach, as a share of its longer side.
 const JOINT_REACH = 0.35;
 
 const hasJoints = (node) => node.kind === "joint" || Boolean(node.children?.some(hasJoints));
+
+/** A lone oval or box of one colour, which is quicker to fill than to copy from a bitmap. */
+function isPlain([node, ...others]) {
+  if (node === undefined || others.length > 0 || node.clip) return false;
+  if (node.children) return isPlain(node.children);
+  return node.kind !== "path" && typeof node.fill === "string" && !node.stroke;
+}
 
 /** The corners of every shape under `node`, in its parent's coordinates. */
 function cornersOf(node, painter) {
@@ -57,12 +63,14 @@ export function recordArt(Skia, description) {
     return object;
   };
   const recorder = Skia.PictureRecorder();
-  const veil = own(Skia.Paint());
+  let spriteCount = 0;
 
-  function recordPicture(nodes, opacity) {
-    const canvas = recorder.beginRecording(Skia.XYWHRect(...boundsOf(nodes, painter)));
+  function recordSprite(nodes, opacity) {
+    const [x, y, width, height] = boundsOf(nodes, painter);
+    const canvas = recorder.beginRecording(Skia.XYWHRect(x, y, width, height));
     for (const node of nodes) painter.draw(canvas, node, opacity);
-    return own(recorder.finishRecordingAsPicture());
+    const picture = own(recorder.finishRecordingAsPicture());
+    return { op: SPRITE, id: spriteCount++, picture, x, y, width, height, plain: isPlain(nodes) };
   }
 
   function opening(node) {
@@ -75,11 +83,11 @@ export function recordArt(Skia, description) {
     return { op: JOINT, x: at[0], y: at[1], show, hide, moves };
   }
 
-  // Neighbouring still shapes share one picture; a joint, or a group around one, brackets its own.
+  // Neighbouring still shapes share one sprite; a joint, or a group around one, brackets its own.
   function compileSteps(nodes, opacity, steps) {
     let still = [];
     const flush = () => {
-      if (still.length > 0) steps.push({ op: PICTURE, picture: recordPicture(still, opacity) });
+      if (still.length > 0) steps.push(recordSprite(still, opacity));
       still = [];
     };
     for (const node of nodes) {
@@ -101,7 +109,7 @@ export function recordArt(Skia, description) {
     const [x, y, width, height] = boundsOf([node], painter);
     const reach = hasJoints(node) ? Math.max(width, height) * JOINT_REACH : 0;
     const bounds = Skia.XYWHRect(x - reach, y - reach, width + reach * 2, height + reach * 2);
-    return { steps: compileSteps([node], 1, []), bounds, veil };
+    return { steps: compileSteps([node], 1, []), bounds };
   }
 
   function compileShader({ source }) {
@@ -115,11 +123,6 @@ export function recordArt(Skia, description) {
     outline: (node) => own(painter.makeOutline(node.shape)),
     pen: () => own(Skia.PathBuilder.Make()),
     shader: compileShader,
-    fading: ({ children }) => ({
-      levels: Array.from({ length: FADE_LEVELS }, (_, level) =>
-        recordPicture(children, (level + 1) / FADE_LEVELS),
-      ),
-    }),
   };
 
   function compile(value) {

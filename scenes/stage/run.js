@@ -53,7 +53,9 @@ export function advanceRun(scene, run, senses, seconds, emit) {
   if (scene.step) scene.step(world, dt, input, emit);
 }
 
-export function drawRun(scene, run, art, canvas) {
+/** Draws the frame on `target`, a Skia canvas, through the art's own `canvas` (sceneCanvas.js). */
+export function drawRun(scene, run, art, canvas, target) {
+  canvas.begin(target);
   canvas.save();
   canvas.scale(run.world.pointsPerUnit, run.world.pointsPerUnit);
   scene.draw(canvas, run.world, art);

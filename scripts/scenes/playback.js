@@ -3,10 +3,14 @@ import words from "../../locales/en/animalWords.js";
 import * as contacts from "../../scenes/stage/contacts.js";
 import { recordArt } from "../../scenes/stage/recordArt.js";
 import * as runs from "../../scenes/stage/run.js";
+import { createSceneCanvas } from "../../scenes/stage/sceneCanvas.js";
 
 export const PORTRAIT = { width: 390, height: 844 };
 export const LANDSCAPE = { width: 844, height: 390 };
 export const TABLET = { width: 1180, height: 820 };
+
+/** The stage's functions that run on the UI thread. */
+export const STAGE = { ...runs, ...contacts, createSceneCanvas };
 
 /** What the player would hand a scene, with `options.inputs` laid over it. */
 export const inputsOf = (options) => ({ words, ...options.inputs });
@@ -16,8 +20,7 @@ export const inputsOf = (options) => ({ words, ...options.inputs });
  * own functions, for running them as serialised worklets.
  */
 export function simulate(scene, options = {}) {
-  const { screen = PORTRAIT, seed = 1, calm = false } = options;
-  const stage = options.stage ?? { ...runs, ...contacts };
+  const { screen = PORTRAIT, seed = 1, calm = false, stage = STAGE } = options;
   const senses = Object.assign(stage.createSenses(), { calm });
   const run = stage.startRun(scene, screen, seed, inputsOf(options), options.previous);
   const events = [];
@@ -32,7 +35,7 @@ export function simulate(scene, options = {}) {
     move: (id, x, y) => stage.moveContact(senses.contacts, id, x, y),
     lift: (id) => stage.liftContact(senses.contacts, id),
     tilt: (tiltX, tiltY) => Object.assign(senses, { tiltX, tiltY }),
-    drawOn: (canvas, art) => stage.drawRun(scene, run, art, canvas),
+    drawOn: (target, art, canvas) => stage.drawRun(scene, run, art, canvas, target),
     tap(x, y) {
       simulation.press(-2, x, y);
       simulation.lift(-2);
@@ -50,19 +53,20 @@ export function simulate(scene, options = {}) {
 
 /** A simulation that can also be drawn, at `scale` pixels a point. Dispose of it afterwards. */
 export function createPlayback(Skia, scene, options = {}) {
-  const { scale = 1, copyArt = (art) => art } = options;
+  const { scale = 1, stage = STAGE, copyArt = (art) => art } = options;
   const simulation = simulate(scene, options);
   const width = Math.floor(simulation.screen.width * scale);
   const height = Math.floor(simulation.screen.height * scale);
   const recorded = recordArt(Skia, scene.art(runs.sceneSize(simulation.screen), inputsOf(options)));
   const art = copyArt(recorded.art);
   const surface = Skia.Surface.Make(width, height);
-  const canvas = surface.getCanvas();
-  canvas.scale(scale, scale);
+  const target = surface.getCanvas();
+  const canvas = stage.createSceneCanvas(Skia, scale);
+  target.scale(scale, scale);
 
   function capture(read) {
-    canvas.clear(Skia.Color("#00000000"));
-    simulation.drawOn(canvas, art);
+    target.clear(Skia.Color("#00000000"));
+    simulation.drawOn(target, art, canvas);
     const image = surface.makeImageSnapshot();
     const result = read(image);
     image.dispose();
@@ -78,6 +82,7 @@ export function createPlayback(Skia, scene, options = {}) {
     pixels: () => capture((image) => image.readPixels()),
     png: () => capture((image) => image.encodeToBytes()),
     dispose() {
+      canvas.dispose();
       recorded.dispose();
       surface.dispose();
     },

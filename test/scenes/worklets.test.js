@@ -1,7 +1,5 @@
 import { SCENES } from "../../data/scenes.js";
-import * as contacts from "../../scenes/stage/contacts.js";
-import * as runs from "../../scenes/stage/run.js";
-import { LANDSCAPE, PORTRAIT } from "../../scripts/scenes/playback.js";
+import { LANDSCAPE, PORTRAIT, STAGE } from "../../scripts/scenes/playback.js";
 import { changedShare, film, requireScene } from "../support/scenes.js";
 import { createUiRuntime } from "../support/worklets.js";
 
@@ -18,7 +16,7 @@ describe.each(SCENES)("$id", ({ id }) => {
     const direct = await film(scene, options);
     const serialised = await film(
       { art: scene.art, ...toUi({ create, step, draw }) },
-      { ...options, stage: toUi({ ...runs, ...contacts }), copyArt: toUi },
+      { ...options, stage: toUi(STAGE), copyArt: toUi },
     );
 
     expect(serialised.events).toEqual(direct.events);

@@ -1,18 +1,7 @@
 import { between, createRandom } from "../../kit/random.js";
 import { contactShadow } from "../../art/face.js";
 import { cloud, flower, grassTuft, heart, star } from "../../art/scenery.js";
-import {
-  circle,
-  fading,
-  glow,
-  group,
-  line,
-  linear,
-  part,
-  path,
-  rect,
-  repeat,
-} from "../../kit/shapes.js";
+import { circle, glow, group, line, linear, part, path, rect, repeat } from "../../kit/shapes.js";
 import { appleTree, barn, bush, butterfly, pond, sun, tallFlower, windmill } from "./landmarks.js";
 import { layoutFor } from "./layout.js";
 
@@ -150,14 +139,14 @@ function verge({ width, height }) {
 /** In the order that the particle styles in answers.js count them. */
 function sparks() {
   return [
-    fading(
+    part(
       circle(0, 0, 34, glow("#FFF6C2"), { opacity: 0.55 }),
       circle(0, 0, 30, null, { stroke: "#FFD046", strokeWidth: 4 }),
     ),
-    ...["#FFD23F", "#FFFFFF", "#FF9DB4"].map((colour) => fading(star(11, colour))),
+    ...["#FFD23F", "#FFFFFF", "#FF9DB4"].map((colour) => part(star(11, colour))),
     // A particle points along its flight, and hearts fly upwards.
     ...["#FF6F91", "#FF9DB4"].map((colour) =>
-      fading(group({ rotate: 90, scale: 0.6 }, heart(colour))),
+      part(group({ rotate: 90, scale: 0.6 }, heart(colour))),
     ),
   ];
 }

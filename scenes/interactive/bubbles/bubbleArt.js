@@ -3,7 +3,6 @@ import { TAU } from "../../kit/motion.js";
 import {
   circle,
   ellipse,
-  fading,
   glow,
   group,
   line,
@@ -81,7 +80,7 @@ function brood() {
 }
 
 function droplet(colour) {
-  return fading(
+  return part(
     path("M-10 0Q-2-5.5 3-5.5A5.5 5.5 0 0 1 3 5.5Q-2 5.5-10 0Z", colour),
     circle(4, -1.5, 1.7, WHITE),
   );
@@ -94,20 +93,20 @@ export function bubbleArt() {
       shine: shine(radius),
     })),
     brood: part(brood()),
-    ring: fading(
+    ring: part(
       circle(0, 0, RING_RADIUS, radial([[0.7, "#BFF6FF00"], "#BFF6FF4D"])),
       circle(0, 0, RING_RADIUS, null, { stroke: rainbow(0), strokeWidth: 3.4 }),
     ),
     // In the order that the styles in effects.js count them.
     particles: [
       ...TINTS.map(droplet),
-      fading(
+      part(
         circle(0, 0, 10, "#BFF1FF40", { stroke: rainbow(0), strokeWidth: 1.8 }),
         circle(-3.4, -3.8, 2.3, WHITE),
       ),
-      fading(sparkle(11, "#FFF3B8")),
+      part(sparkle(11, "#FFF3B8")),
       // A particle points along its flight, and hearts fly upwards.
-      fading(group({ rotate: 90 }, heart(volume("#FFB3C4", "#FF6F96")))),
+      part(group({ rotate: 90 }, heart(volume("#FFB3C4", "#FF6F96")))),
     ],
   };
 }

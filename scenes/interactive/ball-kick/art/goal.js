@@ -4,7 +4,6 @@ import { mix } from "../../../kit/motion.js";
 import {
   brush,
   circle,
-  fading,
   glow,
   group,
   line,
@@ -100,6 +99,6 @@ export function goal(layout) {
     goalFrame: goalFrame(layout),
     stillNet: line(mesh, CORD, CORD_WIDTH),
     cord: brush(CORD, { strokeWidth: CORD_WIDTH }),
-    netPocket: fading(circle(0, 0, 66, glow("#FFFFFF", 0.45), { opacity: 0.35 })),
+    netPocket: part(circle(0, 0, 66, glow("#FFFFFF", 0.45), { opacity: 0.35 })),
   };
 }

@@ -4,7 +4,6 @@ import { flower, sparkle, star } from "../../../art/scenery.js";
 import {
   circle,
   ellipse,
-  fading,
   glow,
   line,
   mirrored,
@@ -38,22 +37,22 @@ function balloon([light, dark]) {
 }
 
 export function party() {
-  const blade = (fill) => fading(path("M-10 0Q0-9 10 0Q0 6-10 0Z", fill));
+  const blade = (fill) => part(path("M-10 0Q0-9 10 0Q0 6-10 0Z", fill));
   return {
     balloons: PARTY_COLOURS.map(balloon),
     confetti: [
-      ...PARTY_COLOURS.map(([, dark]) => fading(rect(-7, -4.5, 14, 9, dark, { radius: 2.5 }))),
-      fading(star(8, "#FFF3B0")),
+      ...PARTY_COLOURS.map(([, dark]) => part(rect(-7, -4.5, 14, 9, dark, { radius: 2.5 }))),
+      part(star(8, "#FFF3B0")),
     ],
     specks: [
       blade("#2F9E5F"),
       blade("#DDF9A8"),
-      fading(flower("#FFFFFF")),
-      fading(flower("#FFB3C4")),
-      fading(sparkle(13, "#FFE066")),
-      fading(sparkle(11, "#FFFFFF")),
+      part(flower("#FFFFFF")),
+      part(flower("#FFB3C4")),
+      part(sparkle(13, "#FFE066")),
+      part(sparkle(11, "#FFFFFF")),
     ],
-    ripple: fading(
+    ripple: part(
       circle(0, 0, 44, radial([[0.4, "#FFE68000"], "#FFE68073"]), {
         stroke: "#FFFBE0",
         strokeWidth: 4,

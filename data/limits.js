@@ -6,4 +6,5 @@ export const MAX_SESSION_SEC = 3600;
 
 export const MAX_NAME_LENGTH = 30;
 export const MAX_REMINDERS = 3;
+export const SUGGESTED_REMINDER_TIMES = ["09:30", "14:00", "18:00"];
 export const MAX_PHOTOS = 12;

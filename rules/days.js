@@ -28,4 +28,7 @@ export function momentOf(day, time, offsetAt) {
   return { instant: asUtc - offset * MINUTE, offset };
 }
 
+export const partOfDay = (time) =>
+  time < "12:00" ? "morning" : time < "18:00" ? "afternoon" : "evening";
+
 export const msUntilNextMinute = (instant) => MINUTE - (instant % MINUTE);

@@ -3,6 +3,7 @@ import { configureStore } from "@reduxjs/toolkit";
 import { createTurns } from "../rules/turns.js";
 import { createSaveQueue } from "./saveQueue.js";
 import app, { showToast } from "./slices/app.js";
+import onboarding from "./slices/onboarding.js";
 import player from "./slices/player.js";
 import records from "./slices/records.js";
 
@@ -23,7 +24,7 @@ export function createStore(services) {
   };
 
   const store = configureStore({
-    reducer: { app, player, records },
+    reducer: { app, onboarding, player, records },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: { ...services, saves, inReminderTurn: createTurns() } },

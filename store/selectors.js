@@ -2,18 +2,25 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { MILESTONES } from "../data/milestones.js";
 import { DEFAULT_SCENE_ID, findScene } from "../data/scenes.js";
+import { wholeMinutes } from "../rules/goal.js";
 import { measureProgress } from "../rules/milestones.js";
 import { timeline } from "../rules/sessions.js";
+import { isPaused } from "../rules/sessionTimer.js";
 import { currentStreak } from "../rules/streak.js";
 import { summariseDays, summaryOf } from "../rules/summaries.js";
 import { dailySeries, trends } from "../rules/trends.js";
 
 export const selectStatus = (state) => state.app.status;
 export const selectToday = (state) => state.app.today;
+export const selectPartOfDay = (state) => state.app.partOfDay;
 export const selectToast = (state) => state.app.toast;
 export const selectRemindersDenied = (state) => state.app.reminderPermission === "denied";
 
+export const selectOnboardingDraft = (state) => state.onboarding;
+
 export const selectTimer = (state) => state.player.timer;
+export const selectIsTiming = (state) => selectTimer(state) !== null;
+export const selectIsPaused = (state) => selectIsTiming(state) && isPaused(selectTimer(state));
 export const selectOutcome = (state) => state.player.outcome;
 
 export const selectProfile = (state) => state.records.profile;
@@ -22,6 +29,7 @@ export const selectSettings = (state) => state.records.settings;
 export const selectOnboarded = (state) => state.records.settings.onboardingDone;
 export const selectReminders = (state) => state.records.reminders;
 export const selectSessions = (state) => state.records.sessions;
+export const selectHasSessions = (state) => selectSessions(state).length > 0;
 export const selectCheckpoint = (state) => state.records.checkpoint;
 export const selectUnlocks = (state) => state.records.unlocks;
 export const selectUnseenCount = (state) => selectUnlocks(state).filter(({ seen }) => !seen).length;
@@ -33,6 +41,9 @@ const selectDays = createSelector([selectSessions, selectGoalChanges], summarise
 
 export const selectDay = createSelector([argument, selectDays, selectGoalChanges], summaryOf);
 export const selectTodaySummary = (state) => selectDay(state, selectToday(state));
+/** The day that the running session will count towards. */
+export const selectSessionDay = (state) =>
+  selectDay(state, selectCheckpoint(state)?.localDate ?? selectToday(state));
 export const selectStreak = createSelector([selectDays, selectToday], currentStreak);
 export const selectProgress = createSelector([selectSessions, selectDays], measureProgress);
 export const selectTimeline = createSelector([selectSessions, selectDays], timeline);
@@ -40,6 +51,12 @@ export const selectTrends = createSelector([selectDays, selectToday, argument], 
 export const selectSeries = createSelector(
   [selectDays, selectGoalChanges, selectToday, argument],
   dailySeries,
+);
+
+/** What a locked milestone would be built on: the streak and the day in hand, not past records. */
+export const selectStanding = createSelector(
+  [selectProgress, selectStreak, selectTodaySummary],
+  (progress, streak, today) => ({ ...progress, streak, dayMinutes: wholeMinutes(today.totalSec) }),
 );
 
 /** Every milestone, with its `unlock` if it has one. */

@@ -11,6 +11,7 @@ const app = createSlice({
     /** "opening", "ready" or "damaged". */
     status: "opening",
     today: null,
+    partOfDay: null,
     /** "granted", "denied" or "undetermined". */
     reminderPermission: "undetermined",
     /** Where each photo file that exists can be shown from, by file name. */
@@ -20,7 +21,10 @@ const app = createSlice({
   },
   reducers: {
     statusChanged: setter("status"),
-    todayChanged: setter("today"),
+    todayChanged(state, { payload: { today, partOfDay } }) {
+      state.today = today;
+      state.partOfDay = partOfDay;
+    },
     reminderPermissionChanged: setter("reminderPermission"),
     photoFilesListed: setter("photoUris"),
     toastChanged: setter("toast"),

@@ -1,4 +1,5 @@
 import { SCENES } from "../../data/scenes.js";
+import { partOfDay } from "../../rules/days.js";
 import { selectOnboarded } from "../selectors.js";
 import { showToast, statusChanged, todayChanged } from "../slices/app.js";
 import { playerClosed } from "../slices/player.js";
@@ -10,7 +11,12 @@ import { reconcileReminders } from "./reminders.js";
 export const refreshToday =
   () =>
   (dispatch, _, { clock }) => {
-    dispatch(todayChanged(clock.today()));
+    dispatch(
+      todayChanged({
+        today: clock.dayOf(clock.now()),
+        partOfDay: partOfDay(clock.timeOf(clock.now())),
+      }),
+    );
   };
 
 /**
@@ -54,11 +60,16 @@ export const enterBackground =
     return saves.save();
   };
 
+/** Accounts for the time that passed while the app was away. */
+export const catchUp = () => (dispatch) => {
+  dispatch(refreshToday());
+  dispatch(resumeSession());
+};
+
 export const enterForeground =
   () =>
   (dispatch, _, { system }) => {
-    dispatch(refreshToday());
-    dispatch(resumeSession());
+    dispatch(catchUp());
     system.refreshWidgets();
     return dispatch(reconcileReminders());
   };

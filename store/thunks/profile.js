@@ -15,7 +15,7 @@ export const saveProfile = (profile) => profileSaved({ ...profile, name: tidyNam
 export const setGoal =
   (dailyGoalMin) =>
   (dispatch, _, { clock }) => {
-    dispatch(goalSet({ localDate: clock.today(), dailyGoalMin }));
+    dispatch(goalSet({ localDate: clock.dayOf(clock.now()), dailyGoalMin }));
   };
 
 export const toggleFavourite =

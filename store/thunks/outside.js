@@ -1,3 +1,4 @@
+// Handing over to other apps.
 import { sessionsToCsv } from "../../rules/csv.js";
 import { selectSessions, selectToday } from "../selectors.js";
 import { showToast } from "../slices/app.js";
@@ -37,3 +38,6 @@ export const shareMilestoneCard = (milestoneId, capture) =>
     encoding: "base64",
     mimeType: "image/png",
   }));
+
+export const openSystemSettings = () => (dispatch, _, services) =>
+  services.openSystemSettings().catch(() => dispatch(showToast("error", "settingsFailed")));

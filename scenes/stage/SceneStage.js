@@ -1,0 +1,88 @@
+import { Canvas, createPicture, Picture, Skia } from "@shopify/react-native-skia";
+import { memo, useCallback, useEffect, useRef } from "react";
+import { PixelRatio, StyleSheet } from "react-native";
+import { useFrameCallback, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+
+import { loadScene } from "../loadScene.js";
+import { createProjector, disposeProjector, loadProjector, project } from "./projector.js";
+import { recordArt } from "./recordArt.js";
+import { sceneSize } from "./run.js";
+
+const BLANK = createPicture(() => {});
+
+/**
+ * Runs one scene after another on a single canvas, without rendering React for any frame. `senses`
+ * (see run.js) and `world` are shared values; views layered with the canvas can follow `world`.
+ * `onEvent(name, touched)` and `onError()` must keep their identity.
+ */
+function SceneStage({ sceneId, screen, inputs, playing, senses, world, onEvent, onError }) {
+  const picture = useSharedValue(BLANK);
+  const projector = useSharedValue(null);
+  const recordings = useRef([]);
+
+  // Art is let go only once the UI thread has said that it is finished with it.
+  const releaseOldest = useCallback(() => recordings.current.shift()?.dispose(), []);
+
+  useEffect(() => {
+    scheduleOnUI(() => projector.set(createProjector(Skia)));
+    return () =>
+      scheduleOnUI(() => {
+        disposeProjector(projector.get());
+        scheduleOnRN(releaseOldest);
+      });
+  }, [projector, releaseOldest]);
+
+  useEffect(() => {
+    let showing;
+    try {
+      const { art, create, step, draw } = loadScene(sceneId);
+      const recording = recordArt(Skia, art(sceneSize(screen), inputs));
+      const seed = Math.floor(Math.random() * 2 ** 31);
+      recordings.current.push(recording);
+      const scene = { create, step, draw };
+      const pixelRatio = PixelRatio.get();
+      showing = { id: sceneId, scene, art: recording.art, screen, pixelRatio, seed, inputs };
+    } catch {
+      onError();
+      return;
+    }
+    scheduleOnUI((next) => {
+      if (projector.get().showing !== null) scheduleOnRN(releaseOldest);
+      try {
+        loadProjector(projector.get(), next);
+      } catch {
+        scheduleOnRN(onError);
+      }
+    }, showing);
+  }, [sceneId, screen, inputs, projector, releaseOldest, onError]);
+
+  const onFrame = useCallback(
+    ({ timeSincePreviousFrame }) => {
+      "worklet";
+      const machine = projector.get();
+      const emit = (name, touched) => scheduleOnRN(onEvent, name, touched === true);
+      try {
+        const next = project(machine, senses.get(), (timeSincePreviousFrame ?? 0) / 1000, emit);
+        if (next === null) return;
+        picture.set(next);
+        world.modify(() => machine.run.world);
+      } catch {
+        scheduleOnRN(onError);
+      }
+    },
+    [projector, senses, picture, world, onEvent, onError],
+  );
+  const frames = useFrameCallback(onFrame, false);
+  useEffect(() => frames.setActive(playing), [frames, playing]);
+
+  return (
+    <Canvas colorSpace="srgb" style={styles.canvas}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
+}
+
+export default memo(SceneStage);
+
+const styles = StyleSheet.create({ canvas: { flex: 1 } });

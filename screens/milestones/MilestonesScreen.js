@@ -1,0 +1,58 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useDeferredValue } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import MilestoneTile from "../../components/milestones/MilestoneTile.js";
+import Grid, { useColumns } from "../../components/ui/Grid.js";
+import ProgressBar from "../../components/ui/ProgressBar.js";
+import Screen from "../../components/ui/Screen.js";
+import Section from "../../components/ui/Section.js";
+import TabTitle from "../../components/ui/TabTitle.js";
+import { selectMilestones, selectStanding, selectUnlocks } from "../../store/selectors.js";
+import { milestonesSeen } from "../../store/slices/records.js";
+import { spacing } from "../../theme/index.js";
+
+const FAMILIES = ["sessions", "streak", "totalMinutes", "special"];
+
+const familyOf = ({ kind }) => (kind === "dayMinutes" ? "special" : kind);
+
+export default function MilestonesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const milestones = useSelector(selectMilestones);
+  const standing = useSelector(selectStanding);
+  const unlocked = useSelector(selectUnlocks).length;
+  const columns = Math.min(useColumns(105), 4);
+  // The first family fills the screen, so the rest can follow a moment later.
+  const families = useDeferredValue(FAMILIES, FAMILIES.slice(0, 1));
+
+  // New ones keep their mark until the parent leaves this tab.
+  useFocusEffect(useCallback(() => () => dispatch(milestonesSeen()), [dispatch]));
+
+  return (
+    <Screen inTabs readOnly={unlocked === 0}>
+      <TabTitle
+        title={t("tabs.Milestones")}
+        lead={t("milestones.lead", { unlocked, total: milestones.length })}
+      />
+      <ProgressBar share={unlocked / milestones.length} />
+      {families.map((family) => (
+        <Section key={family} title={t(`milestones.families.${family}`)}>
+          <Grid columns={columns} gap={spacing.sm}>
+            {milestones
+              .filter((milestone) => familyOf(milestone) === family)
+              .map((milestone) => (
+                <MilestoneTile
+                  key={milestone.id}
+                  milestone={milestone}
+                  reached={standing[milestone.measure]}
+                  onPress={() => navigation.navigate("MilestoneCard", { id: milestone.id })}
+                />
+              ))}
+          </Grid>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

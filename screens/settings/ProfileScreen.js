@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import ProfileFields from "../../components/profile/ProfileFields.js";
+import useProfileForm from "../../components/profile/useProfileForm.js";
+import BackHeader from "../../components/ui/BackHeader.js";
+import Button from "../../components/ui/Button.js";
+import Screen from "../../components/ui/Screen.js";
+import useEditorExit from "../../components/ui/useEditorExit.js";
+import { selectProfile } from "../../store/selectors.js";
+import { saveProfile } from "../../store/thunks/profile.js";
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const form = useProfileForm(useSelector(selectProfile), (profile) =>
+    finish(() => dispatch(saveProfile(profile))),
+  );
+  const { finish, question } = useEditorExit(form.changed);
+  return (
+    <Screen
+      header={<BackHeader title={t("profile.title")} />}
+      footer={<Button title={t("common.save")} onPress={form.submit} />}
+    >
+      <ProfileFields form={form} />
+      {question}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  addOrientationChangeListener,
+  getOrientationAsync,
+  Orientation,
+} from "expo-screen-orientation";
+import { Accelerometer } from "expo-sensors";
+import { Platform } from "react-native";
+
+import { createTiltFilter } from "../rules/tilt.js";
+import { attempt } from "./attempt.js";
+
+const SAMPLE_MS = 50;
+
+/** How many quarter turns anticlockwise the phone is held, for each way up the screen can be. */
+const QUARTER_TURNS = {
+  [Orientation.LANDSCAPE_RIGHT]: 1,
+  [Orientation.PORTRAIT_DOWN]: 2,
+  [Orientation.LANDSCAPE_LEFT]: 3,
+};
+
+export const tilt = {
+  /** Reports { x, y } until the returned function is called. The accelerometer needs no permission. */
+  subscribe(listener) {
+    // iOS reports gravity, and Android the push against it.
+    const sign = Platform.OS === "android" ? -1 : 1;
+    const filter = createTiltFilter();
+    const subscriptions = [];
+    let facing = null;
+
+    attempt(async () => {
+      Accelerometer.setUpdateInterval(SAMPLE_MS);
+      subscriptions.push(
+        Accelerometer.addListener(({ x, y, timestamp }) =>
+          listener(filter({ x: x * sign, y: -y * sign }, timestamp, QUARTER_TURNS[facing] ?? 0)),
+        ),
+      );
+      subscriptions.push(
+        addOrientationChangeListener(({ orientationInfo }) => {
+          facing = orientationInfo.orientation;
+        }),
+      );
+      facing = await getOrientationAsync();
+    });
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+};

@@ -38,11 +38,17 @@ module.exports = defineConfig([
   {
     // A worklet captures what it uses when it is defined, so nothing is hoisted.
     files: ["scenes/**"],
+    ignores: ["scenes/stage/SceneStage.js"],
     rules: { "no-use-before-define": ["error", { functions: false }] },
   },
   {
     files: ["scripts/**", "test/**", "plugins/**", "targets/**", "**/*.config.js"],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // The preview's services, for code that runs in its page.
+    files: ["scripts/**", "test/browser/**"],
+    languageOptions: { globals: { liftling: "readonly" } },
   },
   { files: ["scripts/**"], rules: { "no-console": "off" } },
   { files: ["test/**"], ignores: ["test/browser/**"], languageOptions: { globals: globals.jest } },

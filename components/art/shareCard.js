@@ -1,4 +1,4 @@
-import { cloud, heart } from "../../scenes/art/scenery.js";
+import { heart } from "../../scenes/art/scenery.js";
 import { circle, glow, group, linear, part, path, rect, repeat } from "../../scenes/kit/shapes.js";
 import { CORAL, SUNSHINE } from "../../theme/index.js";
 import { badge } from "./badges/index.js";

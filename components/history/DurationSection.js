@@ -9,7 +9,7 @@ import TextField from "../ui/TextField.js";
 
 const PRESETS_SEC = [60, 120, 180, 300, 600];
 
-export default function DurationSection({ form }) {
+export default function DurationSection({ form, onSubmit }) {
   const { t } = useTranslation();
   const presets = PRESETS_SEC.map((value) => ({
     value,
@@ -35,7 +35,7 @@ export default function DurationSection({ form }) {
             value={form.typed[unit]}
             invalid={Boolean(form.durationProblem)}
             onChangeText={(text) => form.type({ [unit]: text })}
-            onSubmitEditing={form.submit}
+            onSubmitEditing={onSubmit}
           />
         ))}
       </Grid>

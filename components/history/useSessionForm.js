@@ -14,7 +14,7 @@ const asTyped = (total) => ({ minutes: String(wholeMinutes(total)), seconds: Str
 const startOf = (session) => ({ day: session.localDate, time: startTimeOf(session) });
 
 /** The editor's state. Without `original` it adds a session, which unless told otherwise just ended. */
-export default function useSessionForm(original, onValid) {
+export default function useSessionForm(original) {
   const { clock, newId } = useServices();
   const sessions = useSelector(selectSessions);
   const firstSec = original?.durationSec ?? FIRST_OFFER_SEC;
@@ -44,9 +44,10 @@ export default function useSessionForm(original, onValid) {
     type: (changes) => setTyped({ ...typed, ...changes }),
     setDuration: (seconds) => setTyped(asTyped(seconds)),
     setStart,
-    submit() {
+    /** The session to save, or null while the form shows why not. */
+    validate() {
       setTried(true);
-      if (!durationProblem && !startProblem) onValid({ id: newId(), ...draftNow() });
+      return durationProblem || startProblem ? null : { id: newId(), ...draftNow() };
     },
   };
 }

@@ -4,8 +4,8 @@ import { useSelector } from "react-redux";
 import { checkBirthDate, checkName } from "../../rules/validation.js";
 import { selectToday } from "../../store/selectors.js";
 
-/** The state behind ProfileFields. `submit` calls `onValid({ name, birthDate })` or shows why not. */
-export default function useProfileForm(initial, onValid) {
+/** The state behind ProfileFields. `validate` returns { name, birthDate }, or null and shows why. */
+export default function useProfileForm(initial) {
   const today = useSelector(selectToday);
   const [name, setName] = useState(initial.name);
   const [birthDate, setBirthDate] = useState(initial.birthDate);
@@ -22,9 +22,9 @@ export default function useProfileForm(initial, onValid) {
     birthProblem,
     nameProblem: tried || nameProblem !== "nameMissing" ? nameProblem : null,
     changed: name !== initial.name || birthDate !== initial.birthDate,
-    submit() {
+    validate() {
       setTried(true);
-      if (!nameProblem && !birthProblem) onValid({ name, birthDate });
+      return nameProblem || birthProblem ? null : { name, birthDate };
     },
   };
 }

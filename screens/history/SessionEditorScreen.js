@@ -24,18 +24,21 @@ export default function SessionEditorScreen({ route: { params } }) {
     selectSessions(store.getState()).find(({ id }) => id === params.id),
   );
   const [deleting, setDeleting] = useState(false);
-  const form = useSessionForm(original, (session) =>
-    finish(() => dispatch(saveEditedSession(session))),
-  );
+  const form = useSessionForm(original);
   const { finish, question } = useEditorExit(form.changed);
+
+  function save() {
+    const session = form.validate();
+    if (session) finish(() => dispatch(saveEditedSession(session)));
+  }
 
   return (
     <Screen
       header={<BackHeader title={t(original ? "editor.editTitle" : "history.add")} />}
-      footer={<Button title={t("common.save")} onPress={form.submit} />}
+      footer={<Button title={t("common.save")} onPress={save} />}
     >
       {!original && <Text tone="muted">{t("editor.addLead")}</Text>}
-      <DurationSection form={form} />
+      <DurationSection form={form} onSubmit={save} />
       <StartSection form={form} isNew={!original} />
       {original && (
         <TextButton

@@ -9,17 +9,22 @@ import useOnboardingDraft from "./useOnboardingDraft.js";
 export default function BabyStepScreen({ navigation }) {
   const { t } = useTranslation();
   const [draft, change] = useOnboardingDraft();
-  const form = useProfileForm(draft, (profile) => {
+  const form = useProfileForm(draft);
+
+  function goOn() {
+    const profile = form.validate();
+    if (!profile) return;
     change(profile);
     navigation.navigate("GoalStep");
-  });
+  }
+
   return (
     <OnboardingStep
       step={1}
       mood="curious"
       title={t("onboarding.profileTitle")}
       lead={t("onboarding.profileLead")}
-      footer={<Button title={t("common.continue")} onPress={form.submit} />}
+      footer={<Button title={t("common.continue")} onPress={goOn} />}
     >
       <ProfileFields form={form} />
     </OnboardingStep>

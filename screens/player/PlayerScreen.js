@@ -51,8 +51,8 @@ export default function PlayerScreen({ navigation, route: { params } }) {
   useEffect(() => reminderBanners.withhold(), [reminderBanners]);
 
   useEffect(() => {
-    if (outcome?.session === null) navigation.popToTop();
-  }, [outcome, navigation]);
+    if (outcome?.session === null && focused) navigation.popToTop();
+  }, [outcome, focused, navigation]);
 
   return (
     <>

@@ -5,7 +5,6 @@ import PhotoRow from "../../components/photos/PhotoRow.js";
 import BackHeader from "../../components/ui/BackHeader.js";
 import Button from "../../components/ui/Button.js";
 import EmptyState from "../../components/ui/EmptyState.js";
-import Note from "../../components/ui/Note.js";
 import RowGroup from "../../components/ui/RowGroup.js";
 import Screen from "../../components/ui/Screen.js";
 import Section from "../../components/ui/Section.js";

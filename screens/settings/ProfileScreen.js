@@ -13,14 +13,18 @@ import { saveProfile } from "../../store/thunks/profile.js";
 export default function ProfileScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const form = useProfileForm(useSelector(selectProfile), (profile) =>
-    finish(() => dispatch(saveProfile(profile))),
-  );
+  const form = useProfileForm(useSelector(selectProfile));
   const { finish, question } = useEditorExit(form.changed);
+
+  function save() {
+    const profile = form.validate();
+    if (profile) finish(() => dispatch(saveProfile(profile)));
+  }
+
   return (
     <Screen
       header={<BackHeader title={t("profile.title")} />}
-      footer={<Button title={t("common.save")} onPress={form.submit} />}
+      footer={<Button title={t("common.save")} onPress={save} />}
     >
       <ProfileFields form={form} />
       {question}

@@ -1,4 +1,8 @@
-/** Runs extras that the app works without. It never throws or rejects. */
-export async function attempt(...jobs) {
-  await Promise.allSettled(jobs.map(async (job) => job()));
+/** Runs an extra that the app works without. Resolves with its result, or undefined if it fails. */
+export async function attempt(job) {
+  try {
+    return await job();
+  } catch {
+    return undefined;
+  }
 }

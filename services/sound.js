@@ -1,7 +1,8 @@
 import { setAudioModeAsync } from "expo-audio";
 
 import { AMBIENCES, CHIME, EFFECTS } from "../assets/sounds/index.js";
-import { createChannel, quietly } from "./soundChannel.js";
+import { attempt } from "./attempt.js";
+import { createChannel } from "./soundChannel.js";
 
 const EFFECTS_AT_ONCE = 4;
 const EFFECT_VOLUME = 0.8;
@@ -29,7 +30,7 @@ function open(soundAsset) {
   let ambience = null;
   let closed = false;
 
-  const opening = quietly(async () => {
+  const opening = attempt(async () => {
     if (!AMBIENCES[soundAsset]) return;
     await shareTheSpeaker();
     if (closed) return;
@@ -65,7 +66,7 @@ function open(soundAsset) {
 
 /** Rings on its own player, so it outlasts the scene that closes as it sounds. */
 function chime() {
-  quietly(async () => {
+  attempt(async () => {
     await shareTheSpeaker();
     chimeChannel?.release();
     const channel = createChannel(CHIME.source, EFFECT_VOLUME);

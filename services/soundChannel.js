@@ -1,5 +1,7 @@
 import { createAudioPlayer } from "expo-audio";
 
+import { attempt } from "./attempt.js";
+
 const POLL_MS = 25;
 const LOAD_WAIT_MS = 15_000;
 const START_WAIT_MS = 2000;
@@ -16,15 +18,6 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 // Some hosts refuse sound until the first touch, and expo-audio gives no way to catch the refusal.
 const soundAllowed = () => globalThis.navigator?.userActivation?.hasBeenActive ?? true;
 
-/** Sound is an extra: when it fails, the session goes on in silence. */
-export async function quietly(task) {
-  try {
-    return await task();
-  } catch {
-    return undefined;
-  }
-}
-
 /** One native player. Each request takes over from the one before it, and none rejects. */
 export function createChannel(source, volume) {
   const player = createAudioPlayer(source, { keepAudioSessionActive: true });
@@ -39,7 +32,7 @@ export function createChannel(source, volume) {
   async function request(task) {
     if (released) return;
     latest = task;
-    await quietly(() => task(() => latest === task));
+    await attempt(() => task(() => latest === task));
   }
 
   async function waitFor(condition, limitMs, isCurrent) {
@@ -104,14 +97,14 @@ export function createChannel(source, volume) {
       // Pausing a player that is still starting can reject a promise that expo-audio keeps to
       // itself, so such a player is silenced and left to start first.
       if (starting) {
-        await quietly(() => {
+        await attempt(() => {
           player.muted = true;
           return waitFor(() => player.currentStatus.playing, START_WAIT_MS, isCurrent);
         });
       }
-      quietly(() => player.pause());
+      attempt(() => player.pause());
       // remove() only unregisters the player, and release() frees it.
-      quietly(() => player.remove());
+      attempt(() => player.remove());
       player.release();
     });
     released = true;

@@ -2,23 +2,11 @@ import { Directory, Paths } from "expo-file-system";
 import { AccessibilityInfo } from "react-native";
 
 import { bridge } from "../modules/system-bridge/index.js";
+import { attempt } from "./attempt.js";
 
 // On iOS the database lives in the app's one App Group, where the widget can read it.
 const [appGroup] = Object.values(Paths.appleSharedContainers);
 const databaseDirectory = appGroup && new Directory(appGroup, "SQLite").uri;
-
-/** For extras that the app works without, and that the next launch or save tries again. */
-const attempt = async (...jobs) => {
-  await Promise.allSettled(jobs.map(async (job) => job()));
-};
-
-async function beginBackgroundTask() {
-  try {
-    return await bridge.beginBackgroundTask?.();
-  } catch {
-    return undefined;
-  }
-}
 
 /**
  * Android keeps only the first dozen or so entries, so the interactive scenes lead and the other
@@ -44,7 +32,7 @@ export const system = {
 
   /** Runs `work` while keeping iOS from suspending the app, and settles as it does. */
   async guard(work) {
-    const task = await beginBackgroundTask();
+    const task = await attempt(() => bridge.beginBackgroundTask?.());
     try {
       return await work();
     } finally {
@@ -58,12 +46,15 @@ export const system = {
   refreshWidgets: () => attempt(() => bridge.refreshWidgets?.()),
 
   /** Puts the scenes in system search, and keeps the database and photos out of iCloud backups. */
-  prepare: (scenes) =>
-    attempt(
-      () => bridge.indexScenes?.(searchEntries(scenes)),
-      () => bridge.excludeFromBackup?.(new Directory(appGroup ?? Paths.document, "SQLite").uri),
-      () => bridge.excludeFromBackup?.(new Directory(Paths.document, "photos").uri),
-    ),
+  async prepare(scenes) {
+    const exclude = (...path) =>
+      attempt(() => bridge.excludeFromBackup?.(new Directory(...path).uri));
+    await Promise.all([
+      attempt(() => bridge.indexScenes?.(searchEntries(scenes))),
+      exclude(appGroup ?? Paths.document, "SQLite"),
+      exclude(Paths.document, "photos"),
+    ]);
+  },
 
   speak: (text) =>
     attempt(() =>

@@ -10,11 +10,11 @@ function startOf({ original, start, durationSec }, now, offsetAt) {
     return { instant, offset: offsetAt(instant) };
   }
   if (start.day !== original?.localDate) return momentOf(start.day, start.time, offsetAt);
-  // Within its own day, a session stays on the clocks of the place where it happened.
   const offset = original.utcOffsetMin;
-  return start.time === startTimeOf(original)
-    ? { instant: original.startedAt, offset }
-    : momentOf(start.day, start.time, () => offset);
+  if (start.time === startTimeOf(original)) return { instant: original.startedAt, offset };
+  // Within its own day, a session stays on the clocks of the place where it happened.
+  const happenedHere = offsetAt(original.startedAt) === offset;
+  return momentOf(start.day, start.time, happenedHere ? offsetAt : () => offset);
 }
 
 /**

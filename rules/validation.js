@@ -6,14 +6,14 @@ import {
   MIN_SESSION_SEC,
 } from "../data/limits.js";
 
-const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f ]/g;
+const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164\ufe0f ]/g;
 const AMOUNT = /^(\d+[.,]?\d*|[.,]\d+) ?(m|mins?|minutes?|s|secs?|seconds?)?\.?$/;
 const MINUTES_AND_SECONDS = /^(\d+) ?: ?([0-5]\d)$/;
 
 export const tidyName = (text) =>
   text
     .normalize("NFC")
-    .replace(/[\s\u0000-\u001f]+/g, " ")
+    .replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ")
     .trim();
 
 export function checkName(text) {

@@ -7,7 +7,7 @@ import onboarding from "./slices/onboarding.js";
 import player from "./slices/player.js";
 import records from "./slices/records.js";
 
-/** Thunks get the services as their extra argument, with the save queue and the reminders' turns. */
+/** Thunks get the services as their extra argument, along with the queues that order their work. */
 export function createStore(services) {
   const saves = createSaveQueue({
     database: services.database,
@@ -23,11 +23,12 @@ export function createStore(services) {
     return result;
   };
 
+  const queues = { saves, inReminderTurn: createTurns(), inImportTurn: createTurns() };
   const store = configureStore({
     reducer: { app, onboarding, player, records },
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { ...services, saves, inReminderTurn: createTurns() } },
+        thunk: { extraArgument: { ...services, ...queues } },
         // Both walk the whole history on every action.
         immutableCheck: false,
         serializableCheck: false,

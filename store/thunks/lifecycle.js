@@ -27,13 +27,13 @@ const tidyUp =
   () =>
   async (dispatch, getState, { photoFiles, sharing, system }) => {
     system.refreshWidgets();
-    const results = await Promise.allSettled([
+    const reconciled = dispatch(reconcileReminders());
+    const files = await Promise.allSettled([
       dispatch(sweepPhotoFiles()),
-      dispatch(reconcileReminders()),
       photoFiles.clearPicked(),
       selectOnboarded(getState()) || sharing.clear(),
     ]);
-    return results.every(({ status }) => status === "fulfilled");
+    return (await reconciled) && files.every(({ status }) => status === "fulfilled");
   };
 
 export const openApp =

@@ -1,5 +1,5 @@
 import { MAX_PHOTOS } from "../../data/limits.js";
-import { selectPhotos } from "../selectors.js";
+import { selectPhotos, selectProfile } from "../selectors.js";
 import { photoFilesListed, showToast } from "../slices/app.js";
 import { photoAdded, photoRemoved } from "../slices/records.js";
 
@@ -18,34 +18,45 @@ export const sweepPhotoFiles =
   };
 
 const importPhoto =
-  (picked) =>
+  (picked, isErased) =>
   async (dispatch, _, { photoPicker, photoFiles, clock, newId }) => {
     const id = newId();
     const localUri = `${id}.jpg`;
     await photoFiles.keep(localUri, await photoPicker.shrink(picked));
     dispatch(photoFilesListed(await photoFiles.list()));
-    dispatch(photoAdded({ id, localUri, addedAt: clock.now() }));
+    if (isErased()) await photoFiles.remove(localUri);
+    else dispatch(photoAdded({ id, localUri, addedAt: clock.now() }));
   };
 
+/** Imports take turns, since each counts on the room that is left and clears the picker's copies. */
 export const addPhotos =
   () =>
-  async (dispatch, getState, { photoPicker, photoFiles }) => {
+  (dispatch, getState, { photoPicker, photoFiles, inImportTurn }) => {
     const room = () => MAX_PHOTOS - selectPhotos(getState()).length;
-    if (room() <= 0) return;
-    let unreadable = 0;
-    let leftOver = 0;
-    try {
-      // One at a time: a single large picture can take 200 MB while it is open.
-      for (const picked of await photoPicker.pick(room())) {
-        if (room() <= 0) leftOver++;
-        else await dispatch(importPhoto(picked)).catch(() => unreadable++);
+    // An import goes on after its screen is left, and so can be overtaken by "Delete all data".
+    const babyId = selectProfile(getState()).id;
+    const isErased = () => selectProfile(getState())?.id !== babyId;
+
+    return inImportTurn(async () => {
+      if (room() <= 0 || isErased()) return;
+      let unreadable = 0;
+      let leftOver = 0;
+      try {
+        // One at a time: a single large picture can take 200 MB while it is open.
+        for (const picked of await photoPicker.pick(room())) {
+          if (isErased()) break;
+          if (room() <= 0) leftOver++;
+          else await dispatch(importPhoto(picked, isErased)).catch(() => unreadable++);
+        }
+      } catch {
+        dispatch(showToast("error", "photosFailed"));
       }
-      await photoFiles.clearPicked();
-    } catch {
-      dispatch(showToast("error", "photosFailed"));
-    }
-    if (unreadable > 0) dispatch(showToast("error", "photosUnreadable", { count: unreadable }));
-    else if (leftOver > 0) dispatch(showToast("info", "photosLeftOver", { count: leftOver }));
+      // Copies that cannot be cleared now are cleared at the next launch.
+      await Promise.allSettled([photoFiles.clearPicked()]);
+      if (isErased()) return;
+      if (unreadable > 0) dispatch(showToast("error", "photosUnreadable", { count: unreadable }));
+      else if (leftOver > 0) dispatch(showToast("info", "photosLeftOver", { count: leftOver }));
+    });
   };
 
 export const removePhoto =

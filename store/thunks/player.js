@@ -30,7 +30,10 @@ const keepTimer =
 /** Swaps the checkpoint for the session and its unlocks, in one save. */
 const settle = (session) => (dispatch) => {
   dispatch(checkpointSet(null));
-  if (session.durationSec < MIN_SESSION_SEC) return { session: null, unlockedIds: [] };
+  if (session.durationSec < MIN_SESSION_SEC) {
+    dispatch(showToast("info", "tooShort"));
+    return { session: null, unlockedIds: [] };
+  }
   return { session, unlockedIds: dispatch(changeHistory(sessionSaved(session))) };
 };
 
@@ -47,9 +50,7 @@ export const playScene =
   };
 
 export const endSession = whileTiming(({ dispatch, timer, reading }) => {
-  const outcome = dispatch(settle(sessionFrom(timer, reading)));
-  dispatch(timerEnded(outcome));
-  if (!outcome.session) dispatch(showToast("info", "tooShort"));
+  dispatch(timerEnded(dispatch(settle(sessionFrom(timer, reading)))));
 });
 
 /** Called every second. */

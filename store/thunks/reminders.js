@@ -3,7 +3,10 @@ import { selectReminders } from "../selectors.js";
 import { reminderPermissionChanged, showToast } from "../slices/app.js";
 import { reminderRemoved, reminderSaved, reminderScheduled } from "../slices/records.js";
 
-/** Calls to the scheduler take turns: a permission dialog can hold one up while others arrive. */
+/**
+ * Calls to the scheduler take turns: a permission dialog can hold one up while others arrive.
+ * Resolves with whether the job worked.
+ */
 const withScheduler =
   (job) =>
   (dispatch, getState, { reminderScheduler, inReminderTurn }) =>
@@ -20,10 +23,15 @@ const withScheduler =
       }
 
       try {
-        await job({ apply, scheduler: reminderScheduler, reminders: selectReminders(getState()) });
-        dispatch(reminderPermissionChanged(await reminderScheduler.permissionStatus()));
+        await job({ apply, scheduler: reminderScheduler });
+        const status = await reminderScheduler.permissionStatus();
+        // A question that was waved away silences a reminder just as a refusal does.
+        const wanted = selectReminders(getState()).some(({ enabled }) => enabled);
+        dispatch(reminderPermissionChanged(wanted && status !== "granted" ? "denied" : status));
+        return true;
       } catch {
         dispatch(showToast("error", "remindersFailed"));
+        return false;
       }
     });
 
@@ -45,11 +53,16 @@ export const removeReminder = (id) => (dispatch) => {
 };
 
 /** Sets every reminder afresh, which also follows a change of time zone or of permission. */
-export const reconcileReminders = ({ mayAsk = false } = {}) =>
-  withScheduler(async ({ apply, scheduler, reminders }) => {
-    await scheduler.cancelAll();
-    if (!mayAsk && (await scheduler.permissionStatus()) !== "granted") return;
-    for (const { id } of reminders) {
-      if ((await apply(id)) === "denied") return;
-    }
-  });
+export const reconcileReminders =
+  ({ mayAsk = false } = {}) =>
+  (dispatch, getState) =>
+    dispatch(
+      withScheduler(async ({ apply, scheduler }) => {
+        let allowed = mayAsk || (await scheduler.permissionStatus()) === "granted";
+        await scheduler.cancelAll();
+        for (const { id } of selectReminders(getState())) {
+          if (allowed) allowed = (await apply(id)) !== "denied";
+          else dispatch(reminderScheduled({ id, notificationId: null }));
+        }
+      }),
+    );

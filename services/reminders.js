@@ -5,7 +5,9 @@ import i18n from "../i18n/index.js";
 
 const CHANNEL = "reminders";
 
-const statusOf = ({ granted, status }) => (granted ? "granted" : status);
+// The library's own `status` is "denied" on Android 13 and later before anyone has been asked.
+const statusOf = ({ granted, canAskAgain }) =>
+  granted ? "granted" : canAskAgain ? "undetermined" : "denied";
 
 /** The ReminderScheduler, on local notifications that repeat daily. */
 export const reminderScheduler = {
@@ -49,7 +51,7 @@ export const reminderScheduler = {
 
   cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
-  /** "granted", "denied" or "undetermined". It never asks. */
+  /** "granted", "denied", or "undetermined" while the system would still ask. It never asks. */
   permissionStatus: async () => statusOf(await Notifications.getPermissionsAsync()),
 };
 

@@ -1,8 +1,4 @@
-import {
-  addOrientationChangeListener,
-  getOrientationAsync,
-  Orientation,
-} from "expo-screen-orientation";
+import { getOrientationAsync, Orientation } from "expo-screen-orientation";
 import { Accelerometer } from "expo-sensors";
 import { Platform } from "react-native";
 
@@ -10,6 +6,7 @@ import { createTiltFilter } from "../rules/tilt.js";
 import { attempt } from "./attempt.js";
 
 const SAMPLE_MS = 50;
+const FACING_MS = 500;
 
 /** How many quarter turns anticlockwise the phone is held, for each way up the screen can be. */
 const QUARTER_TURNS = {
@@ -24,23 +21,24 @@ export const tilt = {
     // iOS reports gravity, and Android the push against it.
     const sign = Platform.OS === "android" ? -1 : 1;
     const filter = createTiltFilter();
-    const subscriptions = [];
-    let facing = null;
+    let sensor = null;
+    let turns = 0;
 
-    attempt(async () => {
+    // Android has no event for a half turn, since the window keeps its size.
+    const checkFacing = () =>
+      attempt(async () => (turns = QUARTER_TURNS[await getOrientationAsync()] ?? 0));
+    const checking = setInterval(checkFacing, FACING_MS);
+    checkFacing();
+
+    attempt(() => {
       Accelerometer.setUpdateInterval(SAMPLE_MS);
-      subscriptions.push(
-        Accelerometer.addListener(({ x, y, timestamp }) =>
-          listener(filter({ x: x * sign, y: -y * sign }, timestamp, QUARTER_TURNS[facing] ?? 0)),
-        ),
+      sensor = Accelerometer.addListener(({ x, y, timestamp }) =>
+        listener(filter({ x: x * sign, y: -y * sign }, timestamp, turns)),
       );
-      subscriptions.push(
-        addOrientationChangeListener(({ orientationInfo }) => {
-          facing = orientationInfo.orientation;
-        }),
-      );
-      facing = await getOrientationAsync();
     });
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    return () => {
+      clearInterval(checking);
+      sensor?.remove();
+    };
   },
 };

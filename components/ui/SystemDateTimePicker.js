@@ -4,44 +4,50 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import { USES_24_HOURS } from "../../i18n/format.js";
-import { dayAt, timeAt } from "../../rules/days.js";
+import { dayAt, momentOf, timeAt } from "../../rules/days.js";
+import { useServices } from "../ServicesContext.js";
 import Button from "./Button.js";
 import Sheet from "./Sheet.js";
 
-// Days and times here have no zone, so the picker is told to work in UTC.
-const toDate = (mode, value) =>
-  new Date(mode === "date" ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
-const fromDate = (mode, date) => (mode === "date" ? dayAt : timeAt)(date.getTime(), 0);
-
-const optionsFor = ({ mode, latest }, value) => ({
-  mode,
-  value: toDate(mode, value),
-  maximumDate: latest && toDate(mode, latest),
-  timeZoneName: "UTC",
-});
+/** Days and times here have no zone. This turns them to and from Dates in the zone of `offsetAt`. */
+function datesIn(offsetAt, { mode, latest }) {
+  function toDate(text) {
+    const [day, time] = mode === "date" ? [text, "12:00"] : ["2000-01-01", text];
+    return new Date(momentOf(day, time, offsetAt).instant);
+  }
+  return {
+    optionsFor: (value) => ({ mode, value: toDate(value), maximumDate: latest && toDate(latest) }),
+    read: (date) => (mode === "date" ? dayAt : timeAt)(date.getTime(), offsetAt(date.getTime())),
+  };
+}
 
 function AndroidDialog(props) {
   const { mode, value, onPick, onClose } = props;
+  // Android's calendar reads its last day in the phone's zone, whichever zone the library is given.
+  const { optionsFor, read } = datesIn(useServices().clock.offsetAt, props);
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...optionsFor(props, value),
+      ...optionsFor(value),
       is24Hour: USES_24_HOURS,
       onDismiss: onClose,
       onError: onClose,
       onValueChange(_, date) {
         onClose();
-        onPick(fromDate(mode, date));
+        onPick(read(date));
       },
     }),
   );
   useEffect(() => {
     open();
-  }, []);
+    // This rejects when the activity has gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
+  }, [mode]);
   return null;
 }
 
 function WheelSheet(props) {
-  const { mode, title, value, onPick, onClose } = props;
+  const { title, value, onPick, onClose } = props;
+  const { optionsFor, read } = datesIn(() => 0, props);
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(value);
 
@@ -57,9 +63,10 @@ function WheelSheet(props) {
       footer={<Button title={t("common.done")} onPress={finish} />}
     >
       <NativePicker
-        {...optionsFor(props, chosen)}
+        {...optionsFor(chosen)}
+        timeZoneName="UTC"
         display="spinner"
-        onValueChange={(_, date) => setChosen(fromDate(mode, date))}
+        onValueChange={(_, date) => setChosen(read(date))}
         style={{ alignSelf: "center" }}
       />
     </Sheet>

@@ -1,0 +1,55 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { randomUUID } from "node:crypto";
+
+import { fileSystemModule } from "../services/native/fileSystem.js";
+import { createNotificationModules } from "../services/native/notifications.js";
+import { launchOn } from "../services/native/platform.js";
+import { createSqliteModule } from "../services/native/sqlite.js";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+// Metro loads these two, and Skia with them, only when they are opened. Jest would at once.
+jest.mock("../../screens/player/PlayerScreen.js", () => () => null);
+jest.mock("../../navigation/TabNavigator.js", () => () => null);
+
+test("index.js reaches onboarding without the native module, and finishes it for real", async () => {
+  const { ExpoSQLite, files } = await createSqliteModule();
+  const { centre, modules } = createNotificationModules("iOS");
+  const { ExpoSplashScreen } = launchOn("ios", {
+    ...modules,
+    ExpoSQLite,
+    FileSystem: fileSystemModule(),
+    ExpoCrypto: { randomUUID },
+    ExpoLinking: { getLinkingURL: () => null },
+    ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
+    ExpoAudio: { AudioPlayer: class {}, AudioRecorder: class {}, AudioPlaylist: class {} },
+  });
+  const { fireEvent, render, waitFor } = require("@testing-library/react-native/pure");
+  const register = jest.spyOn(require("react-native").AppRegistry, "registerComponent");
+  const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
+
+  require("../../index.js");
+  const Root = register.mock.calls.findLast(([name]) => name === "main")[1]();
+  const app = render(<Root />);
+  const patiently = { timeout: 30_000 };
+  const press = async (name) =>
+    fireEvent.press(await app.findByRole("button", { name }, patiently));
+
+  fireEvent.changeText(await app.findByLabelText(/^Baby's name/, {}, patiently), "Mila");
+  expect(ExpoSplashScreen.hide).toHaveBeenCalled();
+  await press("Continue");
+  await press("Continue");
+  expect(centre.dialogs).toBe(0);
+  await press("Turn on reminders");
+
+  const { database } = files.get("/app/SQLite/liftling.db");
+  await waitFor(() => {
+    const [{ values }] = database.exec("SELECT name, time, notificationId FROM profile, reminders");
+    expect(values).toEqual([["Mila", "09:30", ...centre.scheduled.keys()]]);
+  }, patiently);
+  app.unmount();
+  expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});

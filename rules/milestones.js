@@ -6,12 +6,13 @@ import { longestStreak } from "./streak.js";
 /** The figures that milestones are judged on. */
 export function measureProgress(sessions, days) {
   const summaries = [...days.values()];
+  const sceneLists = [...new Set(sessions.map(({ sceneIds }) => sceneIds))];
   return {
     sessions: sessions.length,
     streak: longestStreak(days),
     totalMinutes: wholeMinutes(summaries.reduce((sum, day) => sum + day.totalSec, 0)),
     dayMinutes: wholeMinutes(summaries.reduce((most, day) => Math.max(most, day.totalSec), 0)),
-    scenesUsed: new Set(sessions.flatMap(scenesOf)).size,
+    scenesUsed: new Set(sceneLists.flatMap((sceneIds) => scenesOf({ sceneIds }))).size,
     goalDays: summaries.filter((day) => day.goalMet).length,
   };
 }

@@ -43,7 +43,7 @@ export default function usePlayerTouches(senses) {
 
     const lift = ({ changedTouches, allTouches }) => {
       "worklet";
-      changedTouches.forEach(({ id }) => liftContact(senses.get(), id));
+      changedTouches.forEach(({ id }) => liftContact(senses.get().contacts, id));
       judge(
         allTouches.filter(({ id }) => !changedTouches.some((gone) => gone.id === id)),
         [],
@@ -52,11 +52,11 @@ export default function usePlayerTouches(senses) {
 
     const gesture = Gesture.Manual()
       .onTouchesDown(({ changedTouches, allTouches }) => {
-        changedTouches.forEach(({ id, x, y }) => pressContact(senses.get(), id, x, y));
+        changedTouches.forEach(({ id, x, y }) => pressContact(senses.get().contacts, id, x, y));
         judge(allTouches, changedTouches);
       })
       .onTouchesMove(({ changedTouches, allTouches }) => {
-        changedTouches.forEach(({ id, x, y }) => moveContact(senses.get(), id, x, y));
+        changedTouches.forEach(({ id, x, y }) => moveContact(senses.get().contacts, id, x, y));
         judge(allTouches, []);
       })
       .onTouchesUp((event, manager) => {

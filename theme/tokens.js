@@ -17,3 +17,4 @@ export const column = {
 export const row = { flexDirection: "row", alignItems: "center" };
 export const centred = { alignItems: "center", justifyContent: "center" };
 export const cover = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 };
+export const unoutlined = { outlineWidth: 0, outlineStyle: "solid" };

@@ -12,7 +12,7 @@ import Section from "../ui/Section.js";
 import Text from "../ui/Text.js";
 import useLayout from "../ui/useLayout.js";
 
-const formatRate = (rate) => String(Math.round(rate * 100) / 100);
+const formatRate = (rate) => String(Number(rate.toFixed(rate < 1 ? 2 : 1)));
 
 // A quieter week is nothing to feel bad about, so only a rise is coloured.
 const CHANGES = {

@@ -20,5 +20,5 @@ export default function EmptyState({ mood = "curious", message, children }) {
 
 const styles = StyleSheet.create({
   empty: { ...centred, flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.xxl },
-  message: { width: 300 },
+  message: { width: 250 },
 });

@@ -4,13 +4,23 @@ import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { column, cover, makeStyles, radius, row, spacing, TARGET } from "../../theme/index.js";
+import {
+  column,
+  cover,
+  makeStyles,
+  radius,
+  row,
+  spacing,
+  TARGET,
+  unoutlined,
+} from "../../theme/index.js";
 import IconButton from "./IconButton.js";
 import { useBottomGap } from "./Screen.js";
 import Text from "./Text.js";
 import Toast from "./Toast.js";
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
+const TALLEST = 660;
 const RISE = { duration: 260 };
 
 function Backing({ style }) {
@@ -29,7 +39,8 @@ export default function Sheet({ title, lead, footer, onClose, onActivity, childr
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomGap() + spacing.xs;
-  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - 40;
+  const room = useWindowDimensions().height - useSafeAreaInsets().top - 40;
+  const maxHeight = Math.min(room, TALLEST);
 
   return (
     <Modal
@@ -46,7 +57,7 @@ export default function Sheet({ title, lead, footer, onClose, onActivity, childr
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={styles.lane}>
+        <View tabIndex={-1} style={styles.lane}>
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
@@ -66,13 +77,7 @@ export default function Sheet({ title, lead, footer, onClose, onActivity, childr
               >
                 <View style={styles.header}>
                   <View style={styles.titles}>
-                    <Text
-                      variant="title"
-                      level={2}
-                      tabIndex={-1}
-                      numberOfLines={3}
-                      style={styles.title}
-                    >
+                    <Text variant="title" level={2} largestScale={1.25}>
                       {title}
                     </Text>
                     {lead && <Text tone="muted">{lead}</Text>}
@@ -103,7 +108,8 @@ export default function Sheet({ title, lead, footer, onClose, onActivity, childr
 const useStyles = makeStyles((palette) => ({
   root: { flex: 1 },
   backdrop: { ...cover, backgroundColor: "rgba(8, 14, 32, 0.5)" },
-  lane: { ...column, flex: 1, paddingHorizontal: 0, pointerEvents: "box-none" },
+  // The focus starts here, since the sheet itself is still below the screen's edge.
+  lane: { ...column, ...unoutlined, flex: 1, paddingHorizontal: 0, pointerEvents: "box-none" },
   backing: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
@@ -119,8 +125,6 @@ const useStyles = makeStyles((palette) => ({
   },
   header: { ...row, minHeight: TARGET, paddingLeft: spacing.gutter, paddingRight: spacing.sm },
   titles: { flex: 1 },
-  // The title takes the focus only so that reading starts there.
-  title: { outlineWidth: 0, outlineStyle: "solid" },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 }));

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { spacing, usePalette } from "../../theme/index.js";
+import { spacing, unoutlined, usePalette } from "../../theme/index.js";
 import Field from "./Field.js";
 import Icon from "./Icon.js";
 import { useType } from "./Text.js";
@@ -49,8 +49,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 54,
     paddingHorizontal: spacing.lg,
-    outlineWidth: 0,
-    outlineStyle: "solid",
+    ...unoutlined,
   },
   afterIcon: { paddingLeft: 50 },
 });

@@ -8,7 +8,7 @@ import { accessibility, screenReader } from "./standIns/accessibility.js";
 import { photoFiles, photoPicker } from "./standIns/photos.js";
 import { reminderBanners, reminderScheduler } from "./standIns/reminders.js";
 import { orientation, tilt } from "./standIns/screen.js";
-import { sharing } from "./standIns/sharing.js";
+import { capturePng, sharing } from "./standIns/sharing.js";
 import { links, openSystemSettings, system } from "./standIns/system.js";
 
 export async function createPreview() {
@@ -17,7 +17,7 @@ export async function createPreview() {
   const services = {
     ...createCommonServices(system),
     ...{ accessibility, screenReader, links, openSystemSettings, orientation, tilt, sharing },
-    ...{ photoFiles, photoPicker, reminderBanners, reminderScheduler, DateTimePicker },
+    ...{ photoFiles, photoPicker, reminderBanners, reminderScheduler, capturePng, DateTimePicker },
   };
   // For the console and the browser tests: liftling.links.open("liftling://scene/bubbles").
   globalThis.liftling = services;

@@ -7,7 +7,6 @@ import sharp from "sharp";
 import { seal, sealHead, sealOnMat } from "../components/art/mascot.js";
 import { INK } from "../scenes/art/face.js";
 import { star } from "../scenes/art/scenery.js";
-import { place } from "../scenes/kit/place.js";
 import {
   circle,
   ellipse,
@@ -19,7 +18,6 @@ import {
   part,
   rect,
 } from "../scenes/kit/shapes.js";
-import { recordArt } from "../scenes/stage/recordArt.js";
 import { loadSkia } from "./scenes/skia.js";
 
 // Each picture is drawn around the origin, in a square of this side.
@@ -96,7 +94,7 @@ const PICTURES = [
   { file: icon("notification"), size: 96, art: head(1.8, whiskers), retouch: stencil },
   { file: icon("splash"), size: 768, art: splash(DAY) },
   { file: icon("splash-dark"), size: 768, art: splash(NIGHT) },
-  { file: icon("favicon"), size: 96, art: badge },
+  { file: "dev/public/favicon.png", size: 96, art: badge },
   { file: "targets/widget/Assets.xcassets/Mascot.imageset/mascot.png", size: 264, art: badge },
   {
     file: "modules/system-bridge/android/src/main/res/drawable-nodpi/mascot.png",
@@ -107,20 +105,9 @@ const PICTURES = [
 
 const Skia = await loadSkia();
 
-function draw(description, size) {
-  const surface = Skia.Surface.Make(size, size);
-  const { art, dispose } = recordArt(Skia, description);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color("#00000000"));
-  place(canvas, art, size / 2, size / 2, size / SIDE);
-  const png = surface.makeImageSnapshot().encodeToBytes();
-  dispose();
-  surface.dispose();
-  return sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-}
-
 for (const { file, size, art, opaque, retouch } of PICTURES) {
-  const { data, info } = await draw(art, size * 2);
+  const drawn = sharp(squareOf(Skia, art, SIDE, size * 2));
+  const { data, info } = await drawn.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   retouch?.(data);
   const { width, height, channels } = info;
   const picture = sharp(data, { raw: { width, height, channels } }).resize(size);

@@ -1,3 +1,11 @@
+import { capturePng as capture } from "../../services/capture.js";
+
+/** A browser's capture copies the whole page first, and warns of each WebGL canvas that it meets. */
+export function capturePng(view, pixels) {
+  for (const canvas of document.querySelectorAll("canvas")) canvas.dataset.html2canvasIgnore = "";
+  return capture(view, pixels);
+}
+
 const offered = [];
 
 /** Sharing is downloading. */

@@ -25,6 +25,8 @@ export function phoneAround(page) {
     putDown: (...points) => touch("touchStart", points),
     slide: (...points) => touch("touchMove", points),
     liftAll: () => touch("touchEnd", []),
+    /** Waits for the browser to paint, whatever the page's clock is doing. Slides arrive only then. */
+    nextFrame: () => page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } }),
 
     /** Makes a service's method, such as "database.write", reject. Resolves with how to mend it. */
     async breakService(path) {

@@ -1,0 +1,74 @@
+import sharp from "sharp";
+
+import { SCENES } from "../../data/scenes.js";
+import { expect, test } from "./support/fixtures.js";
+
+test.beforeEach(async ({ page, parent }) => {
+  await page.goto("/");
+  await parent.onboard();
+});
+
+const cards = (parent) => parent.button(/, \w+ scene$/);
+
+test("acceptance 9: a heart puts a scene in Favourites and on Home", async ({ page, parent }) => {
+  await parent.visit("Scenes");
+  await expect(cards(parent)).toHaveCount(24);
+  await parent.radio("Favourites").click();
+  await parent.press("Show all scenes");
+  await page.getByRole("checkbox", { name: "Favourite Lava Lamp" }).click();
+  await parent.radio("Favourites").click();
+  await expect(cards(parent)).toHaveText(["Lava Lamp"]);
+
+  await parent.visit("Home");
+  await expect(parent.heading("Favourites")).toBeVisible();
+  await expect(cards(parent)).toHaveAccessibleName("Lava Lamp, Animated scene");
+  await parent.press(/^Start/);
+  await expect(parent.scene("Lava Lamp")).toBeVisible();
+});
+
+/** The middle of the screen, as a few pixels. */
+async function glance(page) {
+  const shot = await page.screenshot({ clip: { x: 0, y: 100, width: 390, height: 620 } });
+  return [...(await sharp(shot).resize(24, 40).removeAlpha().raw().toBuffer())];
+}
+
+// Bullseye stands in for a scene that fails, and in it green and blue hardly differ.
+const hasColour = (rgb) =>
+  rgb.some((green, at) => at % 3 === 1 && Math.abs(green - rgb[at + 1]) > 24);
+const isDrawn = (rgb) => new Set(rgb).size > 30;
+
+test("every scene opens by its link, and draws", async ({ page, parent, phone }) => {
+  test.slow();
+  for (const { id, title, category } of SCENES) {
+    await parent.followLink(`scene/${id}`);
+    await expect(parent.scene(title)).toBeVisible();
+    await expect(async () => {
+      await phone.nextFrame();
+      const seen = await glance(page);
+      expect([id, isDrawn(seen), hasColour(seen)]).toEqual([id, true, category !== "contrast"]);
+    }).toPass({ timeout: 20_000 });
+    await expect(parent.scene(title)).toBeVisible();
+  }
+});
+
+test("a scene that throws gives way to Bullseye, and the session goes on", async ({
+  page,
+  parent,
+  phone,
+}) => {
+  await parent.followLink("scene/bubbles");
+  await expect.poll(async () => isDrawn(await glance(page))).toBe(true);
+  await page.evaluate(() => {
+    const { prototype } = globalThis.CanvasKit.Canvas;
+    const { rotate } = prototype;
+    prototype.rotate = () => {
+      prototype.rotate = rotate;
+      throw new Error("Out of memory");
+    };
+  });
+
+  await expect(parent.scene("Bullseye")).toBeVisible();
+  await expect.poll(async () => hasColour(await glance(page))).toBe(false);
+  expect(isDrawn(await glance(page))).toBe(true);
+  expect((await phone.tables()).checkpoint).toMatchObject([{ sceneIds: "bubbles" }]);
+});

@@ -16,7 +16,8 @@ async function loadSkia() {
 
 async function start() {
   await Promise.all([loadSkia(), claimTab()]);
-  performance.mark("app-start");
+  // eslint-disable-next-line no-console -- The benchmark times the launch from here.
+  console.timeStamp("skia-end");
   // Skia's module takes CanvasKit from the global scope as it loads, so the app comes only now.
   const { createPreview } = require("./createPreview.js");
   registerRootComponent(await createPreview());

@@ -19,6 +19,7 @@ import {
   rect,
 } from "../scenes/kit/shapes.js";
 import { loadSkia } from "./scenes/skia.js";
+import { squareOf } from "./scenes/still.js";
 
 // Each picture is drawn around the origin, in a square of this side.
 const SIDE = 300;

@@ -1,8 +1,8 @@
 // The night sky with three curtains of light, one to each place of a vector. A curtain is bright
 // at its hem and fades upwards in rays. The hem is a wave that is itself pushed sideways by a wave,
 // which bunches it into folds. The origin is the middle of the horizon, and the sky is 1 high.
-// `crispness` is how sharp the hem is, which is less so on water.
-export const aurora = (crispness) => `
+// On water the hem has less `crispness` and the light less `brightness`.
+export const aurora = (crispness, brightness) => `
 uniform float3 low;
 uniform float3 middle;
 uniform float3 high;
@@ -32,5 +32,5 @@ half4 main(float2 p) {
 
   float3 sky = mix(float3(0.09, 0.3, 0.55), float3(0.04, 0.05, 0.22), saturate(up * 1.5));
   sky += low * light.x + middle * light.y + high * light.z + crown * dot(lit, 1.0 - tail);
-  return half4(saturate(sky), 1.0);
+  return half4(saturate(sky) * float3(${brightness}, ${brightness}, 0.5 + 0.5 * ${brightness}), 1.0);
 }`;

@@ -16,18 +16,24 @@ import {
 
 /** How far the land reaches past each side of the screen, to be there when it is tilted. */
 const BLEED = 30;
-const PEAKS = [0.8, 1, 0.66, 0.9, 0.72, 1.02, 0.6];
+// Each is [share of the width, height].
+const PEAKS = [
+  [0.03, 0.8],
+  [0.47, 0.7],
+  [0.33, 1.05],
+  [0.88, 0.95],
+];
 
-function mountain(x, height) {
+function mountain(x, height, breadth) {
   return group(
-    { x, scale: height / 100 },
+    { x, scale: height / 100, scaleX: breadth },
     path(
       "M-112 0L-58-52L-46-56L-7-97Q0-103 7-97L50-48L62-44L112 0Z",
       linear(["#5670C4", "#2C4590"]),
     ),
     path(
       "M-46-56L-7-97Q0-103 7-97L48-50L28-56L18-42L2-58L-14-44L-26-60Z",
-      linear(["#F0FFFA", "#B4D6F5"]),
+      linear(["#A9D4F2", [0.35, "#8AB0E8"], "#82A6E3"]),
     ),
     path("M2-100L7-97L50-48L62-44L112 0H22L6-30L16-52L0-74Z", "#1A2470", { opacity: 0.32 }),
   );
@@ -44,7 +50,7 @@ function fir(x, y, scale) {
       ),
       soft(
         "M0 0Q8 15 18 25Q11 30 6 24Q0 32-6 24Q-12 30-18 25Q-8 15 0 0Z",
-        linear(["#FFFFFF", "#BBD6FA"], [0, 0], [1, 1]),
+        linear(["#A9C9F2", "#7FA0E0"], [0, 0], [1, 1]),
         3,
       ),
     );
@@ -75,19 +81,18 @@ function cabin({ x, scale }) {
   );
 }
 
+// Distant snow is in shadow. White, it would add to the curtains and make too many bright bands.
 function farShore(width, { peak, cabin: home }) {
-  const spacing = peak * 1.15;
+  const breadth = Math.max(width / peak / 7.5, 1);
   const treeline = repeat(Math.ceil(width / 13) + 5, (i) => {
     const rise = (peak / 100) * (24 + 9 * Math.sin(i * 2.3) + 9 * Math.sin(i * 0.45));
     return `M${i * 13 - BLEED - 9} -5l9 ${-rise}l9 ${rise}Z`;
   });
   return [
-    repeat(Math.ceil(width / spacing) + 1, (i) =>
-      mountain(i * spacing - 6, peak * PEAKS[i % PEAKS.length]),
-    ),
+    PEAKS.map(([across, height]) => mountain(across * width, peak * height, breadth)),
     soft(treeline.join(""), "#173E70", 2),
-    rect(-BLEED, -9, width + BLEED * 2, 9, linear(["#D5EEFA", "#8FB4EA"])),
-    path(`M${home.x - 120} 0Q${home.x} -30 ${home.x + 120} 0Z`, linear(["#EAF8FF", "#A5C4F2"])),
+    rect(-BLEED, -9, width + BLEED * 2, 9, linear(["#7FA6E0", "#5C82CC"])),
+    path(`M${home.x - 120} 0Q${home.x} -30 ${home.x + 120} 0Z`, linear(["#8FAEE6", "#6489D0"])),
     fir(home.x - home.scale * 56, -6, home.scale * 0.56),
     fir(home.x + home.scale * 54, -5, home.scale * 0.7),
     cabin(home),

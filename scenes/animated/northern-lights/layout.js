@@ -21,7 +21,7 @@ export function layoutOf({ width, height }) {
   return {
     horizon: height - (upright ? 180 : 136),
     shore: height - (upright ? 92 : 62),
-    peak: 66,
+    peak: 76,
     bear: spot(0.18, 18, scale),
     cub: spot(0.18 + (scale * 96) / width, 10, scale * 0.6),
     fox: spot(upright ? 0.82 : 0.85, 14, scale * 0.82),

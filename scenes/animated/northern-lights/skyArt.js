@@ -56,9 +56,9 @@ function comet() {
 
 export function skyArt({ width }, { horizon, shore }) {
   return {
-    sky: { light: shader(aurora(34)), area: outline(rect(-10, -10, width + 20, horizon + 20)) },
+    sky: { light: shader(aurora(34, 1)), area: outline(rect(-10, -10, width + 20, horizon + 20)) },
     lake: {
-      light: shader(aurora(4)),
+      light: shader(aurora(4, 0.7)),
       area: outline(rect(-10, horizon - 8, width + 20, shore - horizon + 38)),
     },
     star: sparkle(6, "#FFFBE6"),

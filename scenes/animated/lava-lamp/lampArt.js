@@ -51,6 +51,16 @@ export function glassEdge(lamp) {
   return line(glassOf(lamp), linear(["#B9B4FF", "#FFD9E8"]), 8, { opacity: 0.75 });
 }
 
+/** Two boxes that cover the glass. The wax costs by area, and the neck needs less than the belly. */
+function liquidBoxes(lamp) {
+  const shoulder = Math.round(lamp.top + (lamp.bottom - lamp.top) * 0.24);
+  const box = (half, from, to) => outline(rect(lamp.x - half, from, half * 2, to - from));
+  return [
+    box(Math.ceil(glassAt(lamp, shoulder)), lamp.top, shoulder + 2),
+    box(lamp.belly, shoulder, lamp.bottom),
+  ];
+}
+
 function reflection(lamp, side, from, to, width) {
   const light = linear(["#FFFFFF10", [0.3, "#FFFFFF70"], "#FFFFFF08"]);
   return line(`M${sideOf(lamp, side, from, to, 17)}`, light, width);
@@ -115,9 +125,8 @@ function bubble() {
 }
 
 export function lampArt(lamp) {
-  const { x, top, bottom, belly } = lamp;
   return {
-    liquid: outline(rect(x - belly - 10, top - 10, belly * 2 + 20, bottom - top + 20)),
+    liquid: liquidBoxes(lamp),
     fittings: [
       reflection(lamp, -1, 0.1, 0.66, 11),
       reflection(lamp, 1, 0.5, 0.84, 5),

@@ -3,7 +3,7 @@ import { cat } from "../../art/farm/cat.js";
 import { createActor, lookAt, stepActor } from "../../kit/actor.js";
 import { clamp, mix, swell, wave } from "../../kit/motion.js";
 import { clipTo, paintShader, perform, place } from "../../kit/place.js";
-import { shader } from "../../kit/shapes.js";
+import { rect, shader } from "../../kit/shapes.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
 import { lampArt } from "./lampArt.js";
 import { glassAt, layoutOf } from "./layout.js";
@@ -30,6 +30,7 @@ export function art(size) {
   const lamp = layoutOf(size);
   return {
     ...lampArt(lamp),
+    backing: rect(0, 0, size.width, size.height, "#2A1670"),
     room: roomArt(size, lamp),
     wax: shader(WAX),
     cat: cat(),
@@ -54,7 +55,7 @@ export function create(size, seed) {
   "worklet";
   const lamp = layoutOf(size);
   const scale = lamp.tall ? 0.78 : clamp(0.45 + lamp.margin / 320, 0.5, 1);
-  const seat = { x: size.width - 104 * scale - 2, y: size.height - 10, scale, facing: -1, act: 0 };
+  const seat = { x: size.width - 110 * scale - 2, y: size.height - 10, scale, facing: -1, act: 0 };
   const world = {
     time: 0,
     tiltX: 0,
@@ -85,10 +86,13 @@ function drawGlitter(canvas, { blobs, lamp, time, tiltX }, kinds) {
 
 export function draw(canvas, world, art) {
   "worklet";
-  canvas.save();
-  clipTo(canvas, art.liquid);
-  paintShader(canvas, art.wax, world.uniforms);
-  canvas.restore();
+  place(canvas, art.backing);
+  for (let i = 0; i < art.liquid.length; i++) {
+    canvas.save();
+    clipTo(canvas, art.liquid[i]);
+    paintShader(canvas, art.wax, world.uniforms);
+    canvas.restore();
+  }
   place(canvas, art.room);
   drawGlitter(canvas, world, art.glitter);
   for (let i = 0; i < FACES; i++) perform(canvas, art.face, world.blobs[i]);

@@ -15,7 +15,7 @@ const GOLDEN_TURN = 0.382;
 export function createTravellers(seed) {
   const friends = [];
   for (let i = 0; i < FRIENDS_AT_ONCE; i++) {
-    const progress = 0.76 - i / FRIENDS_AT_ONCE;
+    const progress = 0.7 - i / FRIENDS_AT_ONCE;
     friends.push(createActor(seed + i, { serial: i, progress, act: 0 }));
   }
   const trinkets = [];
@@ -31,11 +31,11 @@ function positionFriend(friend, world) {
   const upright = world.height > world.width;
   const half = Math.max(world.width, world.height) / 2;
   const outward =
-    half * 0.74 * progress * ramp(progress, -0.2, 0.3) +
-    (half * 0.26 + 250) * ramp(progress, 0.72, 1.04);
+    (half * 0.85 - 45) * progress * ramp(progress, -0.2, 0.3) +
+    (half * 0.15 + 295) * ramp(progress, 0.72, 1.04);
   const along = (serial % 2 === 0 ? outward : -outward) + 7 * wave(friend.time, 0.2);
   const aside =
-    85 * ramp(progress, 0, 0.4) * wave(progress, 0.6, serial * GOLDEN_TURN) +
+    70 * ramp(progress, 0, 0.4) * wave(progress, 0.6, serial * GOLDEN_TURN) +
     12 * wave(friend.time, 0.09);
   const near = ramp(progress, 0, 0.7);
   friend.x = mix(world.farX, world.width / 2 - world.tiltX * 30, near) + (upright ? aside : along);
@@ -83,7 +83,15 @@ export function drawTravellers(canvas, travellers, art) {
   }
   for (let behind = FRIENDS_AT_ONCE - 1; behind >= 0; behind--) {
     const friend = travellers.friends[(travellers.nearest + behind) % FRIENDS_AT_ONCE];
-    place(canvas, art.shadow, friend.x, friend.y, friend.scale, 0, ramp(friend.progress, 0.1, 0.4));
+    place(
+      canvas,
+      art.shadow,
+      friend.x,
+      friend.y,
+      friend.scale,
+      0,
+      ramp(friend.progress, 0.45, 0.8),
+    );
     perform(canvas, art.friends[friend.serial % art.friends.length], friend);
   }
 }

@@ -53,7 +53,7 @@ export const DARK = {
     sky: ["#26386A", "#93B4FF"],
     lavender: ["#37326E", "#C3B2FF"],
     mint: ["#1B4548", "#74D9A8"],
-    cream: ["#45403F", "#FFD46B"],
+    cream: ["#403A50", "#FFD46B"],
     rose: ["#4B2F53", "#FFA9B8"],
   },
 };

@@ -13,7 +13,7 @@ const STEPS = 3;
 
 export default function OnboardingStep({ step, mood, title, lead, footer, children }) {
   const { t } = useTranslation();
-  const { short } = useLayout();
+  const { short, sideways } = useLayout();
   const progress = (
     <ProgressBar
       accessible
@@ -22,6 +22,11 @@ export default function OnboardingStep({ step, mood, title, lead, footer, childr
       share={step / STEPS}
       style={styles.progress}
     />
+  );
+  const mascot = (
+    <View style={sideways && styles.besideQuestion}>
+      <MascotPortrait mood={mood} width={sideways ? 180 : short ? 96 : step === 1 ? 220 : 150} />
+    </View>
   );
   const header =
     step === 1 ? (
@@ -36,9 +41,17 @@ export default function OnboardingStep({ step, mood, title, lead, footer, childr
     );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={header}
+      footer={
+        <>
+          {sideways && mascot}
+          {footer}
+        </>
+      }
+    >
       <View style={styles.question}>
-        <MascotPortrait mood={mood} width={short ? 96 : step === 1 ? 220 : 150} />
+        {!sideways && mascot}
         <Text variant="display" level={1} centre>
           {title}
         </Text>
@@ -53,6 +66,7 @@ export default function OnboardingStep({ step, mood, title, lead, footer, childr
 
 const styles = StyleSheet.create({
   welcome: { ...row, gap: spacing.lg, minHeight: TARGET },
+  besideQuestion: { alignItems: "center", marginBottom: spacing.xxl },
   progress: { flex: 1 },
   question: {
     alignItems: "center",

@@ -20,7 +20,7 @@ import useLayout from "../ui/useLayout.js";
 export default function SummarySheet({ outcome: { session, unlockedIds }, onDone }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { cramped } = useLayout();
+  const { cramped, short } = useLayout();
   const name = useSelector(selectBabyName);
   const day = useSelector((state) => selectDay(state, session.localDate));
   const capped = session.durationSec === MAX_SESSION_SEC;
@@ -37,10 +37,14 @@ export default function SummarySheet({ outcome: { session, unlockedIds }, onDone
           </Text>
           <Text variant="display">{formatLength(session.durationSec)}</Text>
         </View>
-        {!cramped && <MascotPortrait mood="delighted" width={132} />}
+        {!cramped && !short && <MascotPortrait mood="delighted" width={132} />}
       </View>
       <View style={styles.panel}>
-        <GoalProgress day={day} fromSec={day.totalSec - session.durationSec} ringSize={104} />
+        <GoalProgress
+          day={day}
+          fromSec={day.totalSec - session.durationSec}
+          ringSize={short ? 84 : 104}
+        />
       </View>
       {unlockedIds.map(findMilestone).map((milestone) => (
         <View key={milestone.id} accessible style={[styles.panel, styles.unlock]}>

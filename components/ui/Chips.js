@@ -9,7 +9,7 @@ import Touchable from "./Touchable.js";
 export default function Chips({ label, options, value, fill, onChange }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <View role="radiogroup" aria-label={label} style={[styles.chips, fill && styles.close]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -45,6 +45,7 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: radius.full,
     backgroundColor: palette.card,
   },
-  filling: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  close: { gap: 6 },
+  filling: { flexGrow: 1, minWidth: TARGET, paddingHorizontal: spacing.xs },
   chosen: { backgroundColor: palette.accent },
 }));

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, View } from "react-native";
+import { PixelRatio, useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import ShareCard from "../../components/milestones/ShareCard.js";
@@ -23,7 +23,8 @@ export default function MilestoneCardScreen({ route: { params } }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { clock, capturePng } = useServices();
-  const { contentWidth } = useLayout();
+  const { contentWidth, sideways } = useLayout();
+  const room = useWindowDimensions().height - (sideways ? 130 : 240);
   const fullSize = useRef(null);
   const name = useSelector(selectBabyName);
   const milestone = useSelector(selectMilestones).find(({ id }) => id === params.id);
@@ -55,7 +56,7 @@ export default function MilestoneCardScreen({ route: { params } }) {
             })}
             style={styles.preview}
           >
-            <ShareCard {...card} size={contentWidth} />
+            <ShareCard {...card} size={Math.min(contentWidth, room)} />
           </View>
           <Text variant="caption" tone="muted" centre>
             {t("milestones.shareNote")}
@@ -69,6 +70,6 @@ export default function MilestoneCardScreen({ route: { params } }) {
 const useStyles = makeStyles((palette) => ({
   layers: { flex: 1, overflow: "hidden" },
   behind: { position: "absolute", top: 0, left: 0 },
-  middle: { ...centred, flexGrow: 1, gap: spacing.gutter },
+  middle: { ...centred, flexGrow: 1, gap: spacing.lg },
   preview: { borderRadius: radius.xl, overflow: "hidden", boxShadow: palette.floatingShadow },
 }));

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import * as sqlite from "expo-sqlite";
 
 import { watchSystemSetting } from "./accessibility.js";
+import { camera } from "./camera.js";
 import { capturePng } from "./capture.js";
 import { createClock } from "./clock.js";
 import { createDatabase } from "./database/createDatabase.js";
@@ -13,6 +14,7 @@ import { sound } from "./sound.js";
 export const createCommonServices = (system) => ({
   system,
   sound,
+  camera,
   haptics,
   keepAwake,
   capturePng,

@@ -1,25 +1,36 @@
 "worklet";
-// Filling curves is most of what a frame costs. So a sprite is filled once for each size that it
-// is shown at, and its pixels are reused from then on.
+// Filling curves is most of what a frame costs. So a sprite is filled into a bitmap, and its pixels
+// are reused until it is shown larger.
 
 const PREMULTIPLIED = 2;
 const RGBA_8888 = 4;
 const LINEAR = 1;
 const NO_MIPMAP = 0;
+const LINEAR_MIPMAP = 2;
 
-// One bitmap serves from 0.74 to 1.11 times the size that it was made for.
-const SIZE_STEP = Math.log(1.5);
-const STRETCH = 0.25;
+const MOST_STRETCH = 1.11;
+// Shrunk further than this without mipmaps, a bitmap would lose whole pixels and shimmer.
+const MOST_SHRINK = 2;
+const ROOM_TO_GROW = 1.35;
 // Past this, filling on the processor would drop frames, and the graphics chip does better.
 const MOST_PIXELS_EACH = 1_600_000;
-const MOST_PIXELS_KEPT = 12_000_000;
+export const MOST_PIXELS_KEPT = 12_000_000;
 
 export function createBitmaps(Skia) {
-  return { Skia, recorder: Skia.PictureRecorder(), shelves: [], pixels: 0, frame: 0 };
+  const recorder = Skia.PictureRecorder();
+  return { Skia, recorder, bySprite: new Map(), pixels: 0, frame: 0, unscaledDensity: 1 };
 }
 
-export function paintBitmap(canvas, bitmap, paint) {
-  canvas.drawImageRectOptions(bitmap.image, bitmap.source, bitmap.area, LINEAR, NO_MIPMAP, paint);
+// The calls that take a source rectangle would ignore `mipmap`.
+function paintBitmap(canvas, { image, left, top }, mipmap, paint) {
+  canvas.drawImageOptions(image, left, top, LINEAR, mipmap, paint);
+}
+
+/** Draws a bitmap, a pixel to a unit, to be seen at `density`. `paint` may be null. */
+export function drawBitmap(canvas, bitmap, density, paint) {
+  if (density * MOST_SHRINK < bitmap.density) paintBitmap(canvas, bitmap, LINEAR_MIPMAP, paint);
+  else if (paint !== null) paintBitmap(canvas, bitmap, NO_MIPMAP, paint);
+  else canvas.drawPicture(bitmap.stamp);
 }
 
 function fill(Skia, picture, density, left, top, width, height) {
@@ -47,50 +58,58 @@ function makeBitmap(bitmaps, sprite, density) {
 
   const bitmap = {
     image: fill(Skia, sprite.picture, density, left, top, width, height),
-    source: Skia.XYWHRect(0, 0, width, height),
-    area: Skia.XYWHRect(left / density, top / density, width / density, height / density),
+    left,
+    top,
+    density,
     pixels: width * height,
     stamp: null,
     shownAt: 0,
   };
-  paintBitmap(recorder.beginRecording(bitmap.area), bitmap, null);
+  const canvas = recorder.beginRecording({ x: left, y: top, width, height });
+  paintBitmap(canvas, bitmap, NO_MIPMAP, null);
   bitmap.stamp = recorder.finishRecordingAsPicture();
-  bitmaps.pixels += bitmap.pixels;
   return bitmap;
 }
 
-/** The sprite at about `density` pixels a unit, or null where that would be too large. */
+function drop(bitmaps, bitmap, id) {
+  bitmaps.bySprite.delete(id);
+  bitmaps.pixels -= bitmap.pixels;
+  bitmap.stamp.dispose();
+  bitmap.image.dispose();
+}
+
+/** What has grown tends to go on growing, as far as the size that its art describes. */
+function densityToGrowInto({ unscaledDensity }, density) {
+  if (density > unscaledDensity * MOST_STRETCH) return density * ROOM_TO_GROW;
+  return Math.min(unscaledDensity, density * MOST_SHRINK);
+}
+
+/** The sprite, sharp at `density` pixels a unit, or null where that would be too large. */
 export function bitmapOf(bitmaps, sprite, density) {
-  if (bitmaps.shelves[sprite.id] === undefined) {
-    bitmaps.shelves[sprite.id] = { firstDensity: density, sizes: new Map() };
+  let bitmap = bitmaps.bySprite.get(sprite.id);
+  if (bitmap === undefined || density > bitmap.density * MOST_STRETCH) {
+    const outgrown = bitmap;
+    bitmap = makeBitmap(bitmaps, sprite, outgrown ? densityToGrowInto(bitmaps, density) : density);
+    if (bitmap === null) return null;
+    if (outgrown) drop(bitmaps, outgrown, sprite.id);
+    bitmaps.bySprite.set(sprite.id, bitmap);
+    bitmaps.pixels += bitmap.pixels;
   }
-  const { firstDensity, sizes } = bitmaps.shelves[sprite.id];
-  const size = Math.ceil(Math.log(density / firstDensity) / SIZE_STEP - STRETCH);
-  let bitmap = sizes.get(size);
-  if (bitmap === undefined) {
-    bitmap = makeBitmap(bitmaps, sprite, firstDensity * Math.exp(size * SIZE_STEP));
-    sizes.set(size, bitmap);
-  }
-  if (bitmap !== null) bitmap.shownAt = bitmaps.frame;
+  bitmap.shownAt = bitmaps.frame;
   return bitmap;
 }
 
 function dropShownBefore(bitmaps, frame) {
-  bitmaps.shelves.forEach(({ sizes }) =>
-    sizes.forEach((bitmap, size) => {
-      if (bitmap === null || bitmap.shownAt >= frame) return;
-      bitmaps.pixels -= bitmap.pixels;
-      bitmap.stamp.dispose();
-      bitmap.image.dispose();
-      sizes.delete(size);
-    }),
-  );
+  bitmaps.bySprite.forEach((bitmap, id) => {
+    if (bitmap.shownAt < frame) drop(bitmaps, bitmap, id);
+  });
 }
 
 /** Call before each frame. Over the budget, what the last frame did not show is let go. */
-export function ageBitmaps(bitmaps) {
+export function ageBitmaps(bitmaps, unscaledDensity) {
   if (bitmaps.pixels > MOST_PIXELS_KEPT) dropShownBefore(bitmaps, bitmaps.frame);
   bitmaps.frame++;
+  bitmaps.unscaledDensity = unscaledDensity;
 }
 
 export function disposeBitmaps(bitmaps) {

@@ -1,4 +1,5 @@
 import { CLOSE, GROUP, JOINT, SPRITE } from "../kit/place.js";
+import { boundsOf } from "./bounds.js";
 import { createShapePainter, transformOf } from "./shapePainter.js";
 
 // How far past its resting outline a jointed part may reach, as a share of its longer side.
@@ -13,37 +14,9 @@ function isPlain([node, ...others]) {
   return node.kind !== "path" && typeof node.fill === "string" && !node.stroke;
 }
 
-/** The corners of every shape under `node`, in its parent's coordinates. */
-function cornersOf(node, painter) {
-  if (!node.children) {
-    const { x, y, width, height } = painter.boxOf(node);
-    const margin = (node.strokeWidth ?? 0) / 2 + 1;
-    const spanX = (node.rotate ? Math.hypot(width, height) : width) / 2 + margin;
-    const spanY = (node.rotate ? Math.hypot(width, height) : height) / 2 + margin;
-    return boxCorners(x + width / 2 - spanX, y + height / 2 - spanY, spanX * 2, spanY * 2);
-  }
-  if (node.children.length === 0) return [];
-  const { x, y, rotate, scaleX, scaleY } = transformOf(node);
-  const cos = Math.cos((rotate * Math.PI) / 180);
-  const sin = Math.sin((rotate * Math.PI) / 180);
-  return boxCorners(...boundsOf(node.children, painter)).map(([px, py]) => [
-    x + px * scaleX * cos - py * scaleY * sin,
-    y + px * scaleX * sin + py * scaleY * cos,
-  ]);
-}
-
-function boxCorners(x, y, width, height) {
-  return [0, 1, 2, 3].map((corner) => [x + (corner % 2) * width, y + (corner >> 1) * height]);
-}
-
-function boundsOf(nodes, painter) {
-  const corners = nodes.flatMap((node) => cornersOf(node, painter));
-  if (corners.length === 0) return [0, 0, 0, 0];
-  const xs = corners.map(([x]) => x);
-  const ys = corners.map(([, y]) => y);
-  const left = Math.min(...xs);
-  const top = Math.min(...ys);
-  return [left, top, Math.max(...xs) - left, Math.max(...ys) - top];
+/** The share of the screen's resolution that the sharpest thing under `node` asks for. */
+function detailOf({ detail, children }) {
+  return detail ?? (children?.length ? Math.max(...children.map(detailOf)) : 1);
 }
 
 function compileMove([channel, move]) {
@@ -70,7 +43,8 @@ export function recordArt(Skia, description) {
     const canvas = recorder.beginRecording(Skia.XYWHRect(x, y, width, height));
     for (const node of nodes) painter.draw(canvas, node, opacity);
     const picture = own(recorder.finishRecordingAsPicture());
-    return { op: SPRITE, id: spriteCount++, picture, x, y, width, height, plain: isPlain(nodes) };
+    const traits = { plain: isPlain(nodes), detail: detailOf({ children: nodes }) };
+    return { op: SPRITE, id: spriteCount++, picture, x, y, width, height, ...traits };
   }
 
   function opening(node) {

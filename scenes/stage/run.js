@@ -55,9 +55,7 @@ export function advanceRun(scene, run, senses, seconds, emit) {
 
 /** Draws the frame on `target`, a Skia canvas, through the art's own `canvas` (sceneCanvas.js). */
 export function drawRun(scene, run, art, canvas, target) {
-  canvas.begin(target);
-  canvas.save();
-  canvas.scale(run.world.pointsPerUnit, run.world.pointsPerUnit);
+  canvas.begin(target, run.world);
   scene.draw(canvas, run.world, art);
   canvas.restore();
 }

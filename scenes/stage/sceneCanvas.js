@@ -1,28 +1,72 @@
 "worklet";
-import { ageBitmaps, bitmapOf, createBitmaps, disposeBitmaps, paintBitmap } from "./bitmaps.js";
+import { ageBitmaps, bitmapOf, createBitmaps, disposeBitmaps, drawBitmap } from "./bitmaps.js";
+import {
+  copyMatrix,
+  createMatrix,
+  reachesScreen,
+  rotateMatrix,
+  scaleMatrix,
+  translateMatrix,
+} from "./matrix.js";
 
 const INTERSECT = 1;
 const OPAQUE = 0.99;
-// In pixels a unit. Nothing can be seen of a sprite this small.
-const LEAST_DENSITY = 0.004;
+// Nothing can be seen of a sprite that is squashed this thin, such as a shut mouth.
+const LEAST_PIXELS = 0.1;
 
 /**
- * What a scene draws on: a Skia canvas that knows its own scale, and so can show each sprite from a
- * bitmap of the right size. One serves one recording of art. `begin` aims it at a frame's canvas.
+ * What a scene draws on. It keeps the transform itself, so that Skia hears only of what shows, and
+ * each sprite can come from a bitmap of the right size. One serves one recording of art. `begin`
+ * aims it at a frame's canvas, in the world's units, and is balanced by a `restore`.
  */
 export function createSceneCanvas(Skia, pixelRatio) {
   const bitmaps = createBitmaps(Skia);
   const veil = Skia.Paint();
   veil.setAntiAlias(false);
-  const savedScales = [];
+  const matrices = [createMatrix()];
+  const rows = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+  // The depth at which each layer or clip that is open on the target began.
+  const openedAt = [];
   let depth = 0;
-  let scaleX = 1;
-  let scaleY = 1;
+  let matrix = null;
   let target = null;
+  let width = 0;
+  let height = 0;
 
-  function saveScale() {
-    savedScales[depth++] = scaleX;
-    savedScales[depth++] = scaleY;
+  function save() {
+    if (++depth === matrices.length) matrices.push(createMatrix());
+    matrix = copyMatrix(matrices[depth], matrices[depth - 1]);
+  }
+
+  function concat(a, b, c, d, x, y) {
+    rows[0] = a;
+    rows[1] = c;
+    rows[2] = x;
+    rows[3] = b;
+    rows[4] = d;
+    rows[5] = y;
+    target.concat(rows);
+  }
+
+  function enterTarget(scale = 1) {
+    const { a, b, c, d, x, y } = matrix;
+    target.save();
+    concat(a * scale, b * scale, c * scale, d * scale, x, y);
+  }
+
+  // Restoring the target would end its clip or layer along with its transform.
+  function undoTransform() {
+    const { a, b, c, d, x, y } = matrix;
+    const area = a * d - b * c;
+    if (area === 0) return;
+    concat(
+      d / area,
+      -b / area,
+      -c / area,
+      a / area,
+      (c * y - d * x) / area,
+      (b * x - a * y) / area,
+    );
   }
 
   function veiled(alpha) {
@@ -31,50 +75,71 @@ export function createSceneCanvas(Skia, pixelRatio) {
   }
 
   return {
-    begin(canvas) {
-      ageBitmaps(bitmaps);
+    begin(canvas, world) {
+      const { pointsPerUnit } = world;
+      ageBitmaps(bitmaps, pointsPerUnit * pixelRatio);
       target = canvas;
-      scaleX = scaleY = pixelRatio;
-      depth = 0;
+      width = world.width * pointsPerUnit;
+      height = world.height * pointsPerUnit;
+      depth = openedAt.length = 0;
+      save();
+      scaleMatrix(matrix, pointsPerUnit, pointsPerUnit);
     },
-    save() {
-      saveScale();
-      target.save();
-    },
+    save,
     /** Like `save`, and fades all that is drawn within `bounds` until `restore`, as one picture. */
     saveFaded(alpha, bounds) {
-      saveScale();
+      save();
+      enterTarget();
       target.saveLayer(veiled(alpha), bounds);
+      openedAt.push(depth, depth);
+      undoTransform();
     },
     restore() {
-      scaleY = savedScales[--depth];
-      scaleX = savedScales[--depth];
-      target.restore();
-    },
-    translate: (x, y) => target.translate(x, y),
-    rotate: (degrees, x = 0, y = 0) => target.rotate(degrees, x, y),
-    scale(x, y) {
-      scaleX *= Math.abs(x);
-      scaleY *= Math.abs(y);
-      target.scale(x, y);
-    },
-    clipPath: (outline) => target.clipPath(outline, INTERSECT, true),
-    drawPath: (outline, paint) => target.drawPath(outline, paint),
-    drawPaint: (paint) => target.drawPaint(paint),
-    drawSprite(sprite, alpha) {
-      const density = Math.max(scaleX, scaleY);
-      if (!(density > LEAST_DENSITY)) return;
-      const direct = sprite.plain && alpha >= OPAQUE;
-      const bitmap = direct ? null : bitmapOf(bitmaps, sprite, density);
-      if (alpha >= OPAQUE) {
-        target.drawPicture(bitmap === null ? sprite.picture : bitmap.stamp);
-      } else if (bitmap !== null) {
-        paintBitmap(target, bitmap, veiled(alpha));
-      } else {
-        target.saveLayer(veiled(alpha));
-        target.drawPicture(sprite.picture);
+      while (openedAt.length > 0 && openedAt[openedAt.length - 1] === depth) {
+        openedAt.pop();
         target.restore();
       }
+      matrix = matrices[--depth];
+    },
+    translate: (x, y) => translateMatrix(matrix, x, y),
+    rotate: (degrees, x = 0, y = 0) => rotateMatrix(matrix, degrees, x, y),
+    scale: (x, y) => scaleMatrix(matrix, x, y),
+    clipPath(outline) {
+      enterTarget();
+      target.clipPath(outline, INTERSECT, true);
+      openedAt.push(depth);
+      undoTransform();
+    },
+    drawPath(outline, paint) {
+      enterTarget();
+      target.drawPath(outline, paint);
+      target.restore();
+    },
+    drawPaint(paint) {
+      enterTarget();
+      target.drawPaint(paint);
+      target.restore();
+    },
+    drawSprite(sprite, alpha) {
+      const { a, b, c, d } = matrix;
+      const across = Math.sqrt(a * a + b * b) * pixelRatio;
+      const down = Math.sqrt(c * c + d * d) * pixelRatio;
+      if (!(Math.min(across * sprite.width, down * sprite.height) > LEAST_PIXELS)) return;
+      if (!reachesScreen(matrix, sprite, width, height)) return;
+      const fade = alpha < OPAQUE ? veiled(alpha) : null;
+      const direct = sprite.plain && fade === null;
+      const density = Math.max(across, down) * sprite.detail;
+      const bitmap = direct ? null : bitmapOf(bitmaps, sprite, density);
+      if (bitmap !== null) {
+        enterTarget(1 / bitmap.density);
+        drawBitmap(target, bitmap, density, fade);
+      } else {
+        enterTarget();
+        if (fade !== null) target.saveLayer(fade);
+        target.drawPicture(sprite.picture);
+        if (fade !== null) target.restore();
+      }
+      target.restore();
     },
     dispose() {
       disposeBitmaps(bitmaps);

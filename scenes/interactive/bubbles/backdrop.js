@@ -70,10 +70,7 @@ function rays({ height }) {
     );
   return joint(
     { sway: { rotate: 3, rate: 0.06 } },
-    beam(-250, 50),
-    beam(-90, 66),
-    beam(60, 40),
-    beam(200, 58),
+    group({ detail: 1 / 2 }, beam(-250, 50), beam(-90, 66), beam(60, 40), beam(200, 58)),
   );
 }
 
@@ -128,7 +125,8 @@ function farReef({ width, height }) {
       index % 2 === 0 ? group({ y: -22 }, branchCoral(HAZE)) : weed(rise * 0.8, HAZE, index * 0.3),
     ),
   );
-  return part(
+  return group(
+    { clip: rect(-BLEED, -height, width + BLEED * 2, height) },
     group({ opacity: 0.6 }, growth),
     rolling(
       width,

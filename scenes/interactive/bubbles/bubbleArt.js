@@ -10,6 +10,7 @@ import {
   part,
   path,
   radial,
+  rect,
   repeat,
   sweep,
   volume,
@@ -44,7 +45,7 @@ function film(radius, tint) {
       ),
     );
   return group(
-    { scale: radius / 100 },
+    { scale: radius / 100, clip: rect(-102, -102, 204, 204) },
     circle(0, 0, 99, radial([[0.5, "#2F86E6A6"], "#6FC0FF8C"])),
     circle(0, 0, 99, radial([[0.62, `${colour}00`], [0.86, `${colour}3D`], `${colour}D9`])),
     ellipse(-44, 44, 48, 30, glow("#FF8BE8", 0), { rotate: 45, opacity: 0.4 }),

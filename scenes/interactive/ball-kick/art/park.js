@@ -41,14 +41,14 @@ function treetop(x, y, scale, leaves) {
   return group({ x, y, scale }, path(crown, leaves));
 }
 
-function trees(width, horizon, bottom) {
+function trees(width, horizon) {
   const count = Math.ceil(width / 92) + 1;
   const far = linear(["#B2E6CB", "#93D6BC"]);
   const near = volume("#86D6A0", "#47AE82");
-  return part(
+  return group(
+    { clip: rect(-1, 0, width + 2, horizon - 12) },
     repeat(count, (i) => treetop(i * 92 - 30, horizon - 44 - ((i * 7) % 3) * 9, 1.05, far)),
     repeat(count, (i) => treetop(i * 92 + 12, horizon - 16 - ((i * 5) % 3) * 7, 1.08, near)),
-    rect(0, horizon, width, bottom - horizon, "#47AE82"),
   );
 }
 
@@ -85,7 +85,7 @@ export function park({ width }, layout) {
       tallSky && sun(width * 0.68, horizon - 172, 0.92),
     ),
     clouds: part(clouds),
-    park: trees(width, horizon + 16, layout.rail + 20),
+    park: trees(width, horizon + 16),
     bunting: wide
       ? part(garland(-6, width / 2 - 50, -2, 16), garland(width / 2 + 50, width + 6, -2, 16))
       : part(garland(-8, width + 8, tallSky ? horizon - 156 : 4, tallSky ? 30 : 26)),

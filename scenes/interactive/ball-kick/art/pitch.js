@@ -104,7 +104,8 @@ export function tiers({ width, height }, layout) {
       { x: x * width, y: mix(goalLine, height, y), scale: 0.6 + y * 0.5 },
       grassTuft("#45AE68"),
     );
-  const front = part(
+  const front = group(
+    { clip: rect(-1, 0, width + 2, height + 1) },
     wall(width, rail, grassTop + 14, valance(width, rail, grassTop - rail > 50 ? 16 : 8)),
     grass(width, height, grassTop),
     markings(width, height, layout),

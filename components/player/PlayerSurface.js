@@ -1,8 +1,7 @@
 import { useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { createSenses } from "../../scenes/stage/run.js";
 import { OVER_SCENE } from "../../theme/index.js";
@@ -11,7 +10,7 @@ import usePlayerTouches, { HoldContext } from "./usePlayerTouches.js";
 
 /** The whole glass: the scene, and over it the controls given as children. */
 export default function PlayerSurface({ scene, playing, children }) {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const screen = useMemo(() => ({ width, height }), [width, height]);
   const surface = useRef(null);
   const senses = useSharedValue(createSenses);

@@ -97,7 +97,9 @@ test("a share sheet, picker or scheduler that fails is reported", async ({
 
 /** Overwrites the start of SQLite's file, or puts it back, while the app is closed. */
 async function setSignature(page, from, to) {
-  await page.goto("/favicon.png");
+  const body = '<link rel="icon" href="data:," />';
+  await page.route("/closed", (route) => route.fulfill({ contentType: "text/html", body }));
+  await page.goto("/closed");
   const rewrite = async ([before, after]) => {
     async function visit(handle) {
       if (handle.kind === "directory") {

@@ -26,9 +26,9 @@ test("acceptance 9: a heart puts a scene in Favourites and on Home", async ({ pa
   await expect(parent.scene("Lava Lamp")).toBeVisible();
 });
 
-/** The middle of the screen, as a few pixels. */
-async function glance(page) {
-  const shot = await page.screenshot({ clip: { x: 0, y: 100, width: 390, height: 620 } });
+/** A part of the screen, as a few pixels. */
+async function glance(page, clip = { x: 0, y: 100, width: 390, height: 620 }) {
+  const shot = await page.screenshot({ clip });
   return [...(await sharp(shot).resize(24, 40).removeAlpha().raw().toBuffer())];
 }
 
@@ -49,6 +49,15 @@ test("every scene opens by its link, and draws", async ({ page, parent, phone })
     }).toPass({ timeout: 20_000 });
     await expect(parent.scene(title)).toBeVisible();
   }
+});
+
+test("turning the phone composes the scene afresh", async ({ page, parent }) => {
+  await parent.followLink("scene/name");
+  await expect.poll(async () => isDrawn(await glance(page))).toBe(true);
+  await page.setViewportSize({ width: 844, height: 390 });
+  const farSide = { x: 500, y: 100, width: 344, height: 180 };
+  await expect.poll(async () => isDrawn(await glance(page, farSide))).toBe(true);
+  await expect(page.getByTestId("name").getByText("M")).toBeInViewport();
 });
 
 test("a scene that throws gives way to Bullseye, and the session goes on", async ({

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -13,6 +13,7 @@ import {
 import { selectSeries, selectToday } from "../../store/selectors.js";
 import { cover, makeStyles, radius, row, spacing } from "../../theme/index.js";
 import Card from "../ui/Card.js";
+import Later from "../ui/Later.js";
 import Text from "../ui/Text.js";
 import useLayout from "../ui/useLayout.js";
 import ChartLegend from "./ChartLegend.js";
@@ -23,6 +24,9 @@ const PLOT_HEIGHT = 150;
 const SCALE_WIDTH = 30;
 const STEPS = { ArrowLeft: -1, ArrowRight: 1, decrement: -1, increment: 1 };
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
+
+// The chart library loads only when this renders, and the figures need not wait for it.
+const LazyChart = (props) => <DailyChart {...props} />;
 
 function Tick(props) {
   return <Text variant="tiny" tone="muted" largestScale={1} {...props} />;
@@ -50,8 +54,6 @@ export default function ChartCard({ days }) {
   const today = useSelector(selectToday);
   const series = useSelector((state) => selectSeries(state, days));
   const width = useLayout().contentWidth - spacing.gutter * 2 - SCALE_WIDTH;
-  // The chart library and its canvas take a moment to start, and the figures need not wait.
-  const drawn = useDeferredValue(true, false);
   const [chosenDate, setChosenDate] = useState(null);
 
   const day = series.find(({ localDate }) => localDate === chosenDate) ?? series.at(-1);
@@ -117,7 +119,9 @@ export default function ChartCard({ days }) {
               <View
                 style={[styles.chosen, { left: (index * width) / days, width: width / days }]}
               />
-              {drawn && <DailyChart series={series} topSec={topMin * 60} width={width} />}
+              <Later>
+                <LazyChart series={series} topSec={topMin * 60} width={width} />
+              </Later>
             </View>
             <View style={cover} />
           </View>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,7 +12,7 @@ import Badge from "./Badge.js";
 import { describeMilestone } from "./wording.js";
 
 /** A badge with its date, or while locked, what it takes and how far there is to go from `reached`. */
-export default function MilestoneTile({ milestone, reached, onPress }) {
+function MilestoneTile({ milestone, reached, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clock } = useServices();
@@ -58,7 +59,7 @@ export default function MilestoneTile({ milestone, reached, onPress }) {
         title,
         date,
       })}
-      onPress={onPress}
+      onPress={() => onPress(milestone.id)}
       style={styles.tile}
     >
       {face}
@@ -75,6 +76,8 @@ export default function MilestoneTile({ milestone, reached, onPress }) {
     </Card>
   );
 }
+
+export default memo(MilestoneTile);
 
 const useStyles = makeStyles((palette) => ({
   tile: {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -18,12 +18,16 @@ import { exportCsv } from "../../store/thunks/outside.js";
 
 const PERIODS = [7, 30];
 
+const NO_ROWS = [];
+
 const keyExtractor = (entry) => entry.id ?? entry.localDate;
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const timeline = useSelector(selectTimeline);
+  // The list starts below the fold, so it can follow the figures.
+  const rows = useDeferredValue(timeline, NO_ROWS);
   const [days, setDays] = useState(PERIODS[0]);
   const edit = useCallback((id) => navigation.navigate("SessionEditor", { id }), [navigation]);
   const renderItem = useCallback(
@@ -63,7 +67,7 @@ export default function HistoryScreen({ navigation }) {
     <Screen
       inTabs
       footer={<Button {...add} />}
-      list={{ data: timeline, renderItem, keyExtractor, initialNumToRender: 4, windowSize: 7 }}
+      list={{ data: rows, renderItem, keyExtractor, initialNumToRender: 4, windowSize: 5 }}
     >
       {title}
       <Segments

@@ -1,10 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useDeferredValue } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import MilestoneTile from "../../components/milestones/MilestoneTile.js";
 import Grid, { useColumns } from "../../components/ui/Grid.js";
+import Later from "../../components/ui/Later.js";
 import ProgressBar from "../../components/ui/ProgressBar.js";
 import Screen from "../../components/ui/Screen.js";
 import Section from "../../components/ui/Section.js";
@@ -24,8 +25,7 @@ export default function MilestonesScreen({ navigation }) {
   const standing = useSelector(selectStanding);
   const unlocked = useSelector(selectUnlocks).length;
   const columns = Math.min(useColumns(105), 4);
-  // The first family fills the screen, so the rest can follow a moment later.
-  const families = useDeferredValue(FAMILIES, FAMILIES.slice(0, 1));
+  const open = useCallback((id) => navigation.navigate("MilestoneCard", { id }), [navigation]);
 
   // New ones keep their mark until the parent leaves this tab.
   useFocusEffect(useCallback(() => () => dispatch(milestonesSeen()), [dispatch]));
@@ -37,21 +37,23 @@ export default function MilestonesScreen({ navigation }) {
         lead={t("milestones.lead", { unlocked, total: milestones.length })}
       />
       <ProgressBar share={unlocked / milestones.length} />
-      {families.map((family) => (
-        <Section key={family} title={t(`milestones.families.${family}`)}>
-          <Grid columns={columns} gap={spacing.sm}>
-            {milestones
-              .filter((milestone) => familyOf(milestone) === family)
-              .map((milestone) => (
-                <MilestoneTile
-                  key={milestone.id}
-                  milestone={milestone}
-                  reached={standing[milestone.measure]}
-                  onPress={() => navigation.navigate("MilestoneCard", { id: milestone.id })}
-                />
-              ))}
-          </Grid>
-        </Section>
+      {FAMILIES.map((family, index) => (
+        <Later key={family} unless={index === 0}>
+          <Section title={t(`milestones.families.${family}`)}>
+            <Grid columns={columns} gap={spacing.sm}>
+              {milestones
+                .filter((milestone) => familyOf(milestone) === family)
+                .map((milestone) => (
+                  <MilestoneTile
+                    key={milestone.id}
+                    milestone={milestone}
+                    reached={milestone.unlock ? null : standing[milestone.measure]}
+                    onPress={open}
+                  />
+                ))}
+            </Grid>
+          </Section>
+        </Later>
       ))}
     </Screen>
   );

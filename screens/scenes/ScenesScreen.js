@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -7,6 +7,7 @@ import usePlay from "../../components/scenes/usePlay.js";
 import Chips from "../../components/ui/Chips.js";
 import EmptyState from "../../components/ui/EmptyState.js";
 import Grid, { useColumns } from "../../components/ui/Grid.js";
+import Later from "../../components/ui/Later.js";
 import Screen from "../../components/ui/Screen.js";
 import Section from "../../components/ui/Section.js";
 import TabTitle from "../../components/ui/TabTitle.js";
@@ -20,9 +21,8 @@ export default function ScenesScreen() {
   const columns = Math.min(useColumns(135), 3);
   const favourites = useSelector(selectFavouriteScenes);
   const [filter, setFilter] = useState("all");
-  const listed = filter === "all" ? SCENES : SCENES.filter((scene) => favourites.includes(scene));
-  // The first category fills the screen, so the rest can follow a moment later.
-  const categories = useDeferredValue(CATEGORIES, CATEGORIES.slice(0, 1));
+  const filtered = filter === "favourites";
+  const listed = filtered ? SCENES.filter((scene) => favourites.includes(scene)) : SCENES;
   const filters = [
     { value: "all", label: t("scenes.all") },
     { value: "favourites", label: t("home.favourites"), icon: "heart" },
@@ -32,21 +32,22 @@ export default function ScenesScreen() {
     <Screen inTabs>
       <TabTitle title={t("tabs.Scenes")} lead={t("scenes.lead", { total: SCENES.length })} />
       <Chips label={t("scenes.filter")} options={filters} value={filter} onChange={setFilter} />
-      {categories.map((category) => {
+      {CATEGORIES.map((category, index) => {
         const scenes = listed.filter((scene) => scene.category === category);
         return (
           scenes.length > 0 && (
-            <Section
-              key={category}
-              title={t(`scenes.categories.${category}`)}
-              lead={t(`scenes.about.${category}`)}
-            >
-              <Grid columns={columns}>
-                {scenes.map((scene) => (
-                  <SceneCard key={scene.id} scene={scene} onPress={play} />
-                ))}
-              </Grid>
-            </Section>
+            <Later key={category} unless={index === 0 || filtered}>
+              <Section
+                title={t(`scenes.categories.${category}`)}
+                lead={t(`scenes.about.${category}`)}
+              >
+                <Grid columns={columns}>
+                  {scenes.map((scene) => (
+                    <SceneCard key={scene.id} scene={scene} onPress={play} />
+                  ))}
+                </Grid>
+              </Section>
+            </Later>
           )
         );
       })}

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import PlaySettings from "../../components/settings/PlaySettings.js";
 import ProfileCard from "../../components/settings/ProfileCard.js";
 import SettingsRow from "../../components/settings/SettingsRow.js";
+import Later from "../../components/ui/Later.js";
 import Note from "../../components/ui/Note.js";
 import RowGroup from "../../components/ui/RowGroup.js";
 import Screen from "../../components/ui/Screen.js";
@@ -51,34 +52,36 @@ export default function SettingsScreen({ navigation }) {
       <Section title={t("settings.play")}>
         <PlaySettings />
       </Section>
-      <Section title={t("settings.about")}>
-        <RowGroup>
-          <SettingsRow
-            icon="bulb"
-            tint="cream"
-            label={t("guidance.title")}
-            onPress={open("Reading", { page: "guidance" })}
-          />
-          <SettingsRow
-            icon="shield-checkmark"
-            tint="mint"
-            label={t("privacy.title")}
-            onPress={open("Reading", { page: "privacy" })}
-          />
-        </RowGroup>
-        <Note icon="heart-outline">{t("common.safety")}</Note>
-      </Section>
-      <Section title={t("settings.data")}>
-        <RowGroup>
-          <SettingsRow
-            danger
-            icon="trash"
-            tint="rose"
-            label={t("erase.title")}
-            onPress={open("Erase")}
-          />
-        </RowGroup>
-      </Section>
+      <Later>
+        <Section title={t("settings.about")}>
+          <RowGroup>
+            <SettingsRow
+              icon="bulb"
+              tint="cream"
+              label={t("guidance.title")}
+              onPress={open("Reading", { page: "guidance" })}
+            />
+            <SettingsRow
+              icon="shield-checkmark"
+              tint="mint"
+              label={t("privacy.title")}
+              onPress={open("Reading", { page: "privacy" })}
+            />
+          </RowGroup>
+          <Note icon="heart-outline">{t("common.safety")}</Note>
+        </Section>
+        <Section title={t("settings.data")}>
+          <RowGroup>
+            <SettingsRow
+              danger
+              icon="trash"
+              tint="rose"
+              label={t("erase.title")}
+              onPress={open("Erase")}
+            />
+          </RowGroup>
+        </Section>
+      </Later>
     </Screen>
   );
 }

@@ -119,10 +119,11 @@ export function paintPen(canvas, pen, brush) {
   traced.dispose();
 }
 
-/** Fills the current clip with a shader. `uniforms` is a flat array of numbers. */
-export function paintShader(canvas, program, uniforms) {
+/** Fills `outline`, or else the current clip, with a shader. `uniforms` is a flat array of numbers. */
+export function paintShader(canvas, program, uniforms, outline = null) {
   const shader = program.effect.makeShader(uniforms);
   program.paint.setShader(shader);
-  canvas.drawPaint(program.paint);
+  if (outline === null) canvas.drawPaint(program.paint);
+  else canvas.drawPath(outline, program.paint);
   shader.dispose();
 }

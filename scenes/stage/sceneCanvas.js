@@ -104,6 +104,7 @@ export function createSceneCanvas(Skia, pixelRatio) {
     translate: (x, y) => translateMatrix(matrix, x, y),
     rotate: (degrees, x = 0, y = 0) => rotateMatrix(matrix, degrees, x, y),
     scale: (x, y) => scaleMatrix(matrix, x, y),
+    pixelsPerUnit: () => Math.hypot(matrix.a, matrix.b) * pixelRatio,
     clipPath(outline) {
       enterTarget();
       target.clipPath(outline, INTERSECT, true);

@@ -1,19 +1,18 @@
 "worklet";
 import { mix, ramp, wave, wobble } from "../../kit/motion.js";
 import { drawParticles } from "../../kit/particles.js";
-import { animate, enter, paintPen, perform, place, stretch } from "../../kit/place.js";
+import { animate, enter, paintShader, perform, place, stretch } from "../../kit/place.js";
 import { DRAWN_RADIUS } from "./balls.js";
 import { ballScreenY, groundY, starX } from "./layout.js";
 import { drawNet } from "./net.js";
 import { isPartying, PARTY_SECONDS, STAR_FLIGHT_SECONDS } from "./score.js";
-import { traceMarking } from "./sphere.js";
 
 const RIPPLE_SECONDS = 0.5;
 const BALLOON_SPACING = 85;
 const LAST_BALLOON_DELAY = 1.5;
 const STAR_AT_REST = 0.5;
 
-function drawBall(canvas, layout, ball, art) {
+function drawBall(canvas, { layout, uniforms }, ball, art) {
   const look = art.balls[ball.kind];
   const squash = ball.dent * Math.cos(ball.sinceDent * 22) * Math.exp(-ball.sinceDent * 9);
   const scale = ball.radius / DRAWN_RADIUS;
@@ -21,13 +20,9 @@ function drawBall(canvas, layout, ball, art) {
   const y = ballScreenY(layout, ball) + sag;
   enter(canvas, ball.x, y, scale * (1 - squash), scale * (1 + squash), ball.dentAngle);
   canvas.rotate(-ball.dentAngle, 0, 0);
-  place(canvas, look.skin);
-  for (let i = 0; i < look.prints.length; i++) {
-    const { markings, ink } = look.prints[i];
-    for (let m = 0; m < markings.length; m++)
-      traceMarking(art.pen, ball.pose, markings[m], DRAWN_RADIUS);
-    paintPen(canvas, art.pen, ink);
-  }
+  for (let i = 0; i < ball.pose.length; i++) uniforms[i] = ball.pose[i];
+  uniforms[ball.pose.length] = canvas.pixelsPerUnit();
+  paintShader(canvas, look.skin, uniforms, look.rim);
   place(canvas, look.light);
   canvas.restore();
 }
@@ -35,7 +30,7 @@ function drawBall(canvas, layout, ball, art) {
 function drawBalls(canvas, world, art, behindLine) {
   for (let i = 0; i < world.farToNear.length; i++) {
     const ball = world.balls[world.farToNear[i]];
-    if (behindLine ? ball.y < 0 : ball.y >= 0) drawBall(canvas, world.layout, ball, art);
+    if (behindLine ? ball.y < 0 : ball.y >= 0) drawBall(canvas, world, ball, art);
   }
 }
 

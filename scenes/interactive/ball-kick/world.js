@@ -26,6 +26,7 @@ export function create(size, seed, inputs, previous) {
     layout,
     random: createRandom(seed),
     balls: createBalls(layout, size.width),
+    uniforms: [],
     farToNear: [1, 2, 0],
     net: createNet(layout),
     keeper: createKeeper(layout, seed + 1),

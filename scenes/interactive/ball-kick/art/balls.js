@@ -1,103 +1,65 @@
-// Each ball is a plain skin, prints that turn with it, and light that stays put.
-import { mix, TAU } from "../../../kit/motion.js";
-import { brush, circle, ellipse, glow, line, part, radial, repeat } from "../../../kit/shapes.js";
+// Each ball is a printed skin that turns with it, and light that stays put.
+import { circle, ellipse, glow, line, outline, part, radial, shader } from "../../../kit/shapes.js";
 import { DRAWN_RADIUS } from "../balls.js";
 
-const GOLDEN = (1 + Math.sqrt(5)) / 2;
+const ink = (hex) => `half3(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)})`;
 
-const unit = (point) => point.map((value) => value / Math.hypot(...point));
-const towards = (from, to, amount) => unit(from.map((value, i) => mix(value, to[i], amount)));
-const areNeighbours = (a, b) => a !== b && a[0] * b[0] + a[1] * b[1] + a[2] * b[2] > 0.4;
-const swapAxes = (point, by) => point.map((_, i) => point[(i + by) % 3]);
+/**
+ * `print` is SkSL that gives the colour at `p`, a point on the unturned unit sphere. It lays one
+ * colour over another with `cover`, where a distance over the sphere is negative.
+ */
+const skinOf = (print) =>
+  shader(`
+    // SkSL reads a pose by columns, which gives its inverse.
+    uniform float3x3 unturn;
+    uniform float pixelsPerUnit;
+    const float TAU = 6.2831853;
 
-/** The point `angle` radians from the near (1) or far (-1) `pole`, `turn` turns around it. */
-function around(pole, angle, turn) {
-  const reach = Math.sin(angle);
-  return [Math.sin(turn * TAU) * reach, -Math.cos(turn * TAU) * reach, Math.cos(angle) * pole];
-}
+    half3 cover(half3 under, half3 over, float outside, float blur) {
+      return mix(under, over, saturate(0.5 - outside / blur));
+    }
 
-/** A marking through `corners`, each side bent over the ball in `steps` pieces. */
-function patch(corners, steps) {
-  const side = (corner, i) =>
-    repeat(steps, (step) => towards(corner, corners[(i + 1) % corners.length], step / steps));
-  return corners.map(side).flat(2);
-}
+    half3 colourAt(float3 p, float blur) {${print}}
 
-function inRingOrder([first, ...others]) {
-  const ring = [first];
-  while (ring.length <= others.length) {
-    ring.push(others.find((point) => !ring.includes(point) && areNeighbours(point, ring.at(-1))));
-  }
-  return ring;
-}
+    half4 main(float2 at) {
+      float2 seen = at / ${DRAWN_RADIUS};
+      float nearness = sqrt(max(1 - dot(seen, seen), 0.01));
+      float blur = inversesqrt(nearness) / (pixelsPerUnit * ${DRAWN_RADIUS});
+      return half4(colourAt(unturn * float3(seen, nearness), blur), 1);
+    }`);
 
-/** A football's pentagons sit on the twelve corners of an icosahedron. */
-function footballPrints() {
-  const centres = [-1, 1].flatMap((a) =>
-    [-GOLDEN, GOLDEN].flatMap((b) => repeat(3, (by) => unit(swapAxes([0, a, b], by)))),
-  );
-  const neighboursOf = (centre, among) => among.filter((other) => areNeighbours(centre, other));
-  const pentagons = centres.map((centre) =>
-    patch(
-      inRingOrder(neighboursOf(centre, centres)).map((other) => towards(centre, other, 1 / 3)),
-      3,
-    ),
-  );
-  const seams = centres.flatMap((centre, i) =>
-    neighboursOf(centre, centres.slice(i)).map((other) =>
-      [1 / 3, 2 / 3].flatMap((amount) => towards(centre, other, amount)),
-    ),
-  );
-  return [
-    { ink: brush("#A9B5D3", { strokeWidth: 1.6 }), markings: seams },
-    { ink: brush("#24335F"), markings: pentagons },
-  ];
-}
+// Pentagons sit on the twelve corners of an icosahedron, and seams run along its edges.
+const FOOTBALL = `
+  const float3 CORNER = float3(0, 0.525731, 0.850651);
+  const float3 OPPOSITE = CORNER * float3(1, -1, 1);
+  p = abs(p);
+  float3 folded = dot(p.yzx, CORNER) > dot(p, CORNER) ? p.yzx : p;
+  if (dot(p.zxy, CORNER) > dot(folded, CORNER)) folded = p.zxy;
+  float3 next = dot(folded, CORNER.yzx) > dot(folded, CORNER.zxy) ? CORNER.yzx : CORNER.zxy;
+  if (dot(folded, OPPOSITE) > dot(folded, next)) next = OPPOSITE;
+  float3 side = normalize(cross(CORNER, next));
+  float3 onSeam = abs(folded * float3x3(cross(side, CORNER), side, CORNER));
+  half3 leather = cover(half3(1), ${ink("#A9B5D3")}, onSeam.y - 0.016, blur);
+  return cover(leather, ${ink("#24335F")}, dot(onSeam, float3(0.776, 0.564, -0.284)), blur);`;
 
-// A stripe is cut at the equator, because a marking must span less than a quarter turn.
-function beachPrints() {
-  const CAP = 0.24;
-  const halfStripe = (pole, from, to) =>
-    [
-      repeat(9, (i) => around(pole, mix(CAP, TAU / 4, i / 9), from)),
-      repeat(8, (i) => around(pole, TAU / 4 + 0.01, mix(from, to, i / 8))),
-      repeat(9, (i) => around(pole, mix(TAU / 4 + 0.01, CAP, i / 9), to)),
-      repeat(3, (i) => around(pole, CAP, mix(to, from, i / 3))),
-    ].flat(2);
-  return ["#FF4F5E", "#2F86F2", "#FFC72E"].map((colour, i) => {
-    const [from, to] = [i / 3 + 0.44, i / 3 + 0.64];
-    return { ink: brush(colour), markings: [halfStripe(1, from, to), halfStripe(-1, to, from)] };
-  });
-}
+const BEACH_BALL = `
+  float fromAxis = length(p.xy);
+  float thirds = fract(atan(p.x, -p.y) / TAU - 0.373) * 3;
+  half3 stripe = thirds < 1 ? ${ink("#FF4F5E")} : thirds < 2 ? ${ink("#2F86F2")} : ${ink("#FFC72E")};
+  float pastSide = (abs(fract(thirds) - 0.5) - 0.3) * TAU / 3 * fromAxis;
+  return cover(${ink("#FFFBF2")}, stripe, max(pastSide, 0.238 - fromAxis), blur);`;
 
-function toyPrints() {
-  const starAt = (pole) =>
-    repeat(5, (i) => [
-      around(pole, 0.47, i / 5 - 0.022),
-      around(pole, 0.52, i / 5),
-      around(pole, 0.47, i / 5 + 0.022),
-      around(pole, 0.28, i / 5 + 0.1),
-    ]).flat();
-  const stars = [-1, 1].flatMap((pole) =>
-    repeat(3, (by) => starAt(pole).flatMap((point) => swapAxes(point, by))),
-  );
-  const spotAt = (pole, turn) => {
-    const centre = around(pole, Math.atan(Math.SQRT2), turn);
-    const across = around(pole, TAU / 4, turn + 0.25);
-    const down = around(pole, Math.atan(Math.SQRT2) + TAU / 4, turn);
-    return repeat(12, (i) => {
-      const [x, y] = around(1, 0.16, i / 12);
-      return unit(centre.map((value, axis) => value + across[axis] * x + down[axis] * y));
-    }).flat();
-  };
-  const spots = [-1, 1].flatMap((pole) => repeat(4, (i) => spotAt(pole, (i + 0.5) / 4)));
-  return [
-    { ink: brush("#FFE373"), markings: stars },
-    { ink: brush("#FFD3F0"), markings: spots },
-  ];
-}
+// A blunt star faces along each axis, with spots between them.
+const TOY = `
+  float3 size = abs(p);
+  float2 face = size.z > max(size.x, size.y) ? p.xy : size.y > size.x ? p.zx : p.yz;
+  float fromTip = abs(fract(atan(face.x, -face.y) * 5 / TAU + 0.5) - 0.5) * TAU / 5;
+  float2 arm = length(face) * float2(cos(fromTip), sin(fromTip));
+  float pastStar = max(dot(arm, float2(0.79, 0.613)) - 0.393, dot(arm, float2(0.406, 0.914)) - 0.239);
+  half3 starred = cover(${ink("#A45CF0")}, ${ink("#FFE373")}, pastStar, blur);
+  return cover(starred, ${ink("#FFD3F0")}, distance(size, float3(0.57735)) - 0.158, blur);`;
 
-function ball(skin, shade, prints) {
+function ball(print, shade) {
   const shading = radial(
     [[0.45, `${shade}00`], [0.88, `${shade}52`], `${shade}42`],
     [0.38, 0.3],
@@ -108,13 +70,9 @@ function ball(skin, shade, prints) {
     ellipse(-19, -26, 26, 20, glow("#FFFFFF", 0.1), { rotate: -35, opacity: 0.55 }),
     line("M-41-19A45 45 0 0 1-21-40", "#FFFFFFCC", 5),
   );
-  return { skin: circle(0, 0, DRAWN_RADIUS - 0.4, skin), prints, light };
+  return { skin: skinOf(print), rim: outline(circle(0, 0, DRAWN_RADIUS - 0.3)), light };
 }
 
 export function balls() {
-  return [
-    ball("#FFFFFF", "#3B559E", footballPrints()),
-    ball("#FFFBF2", "#6B4580", beachPrints()),
-    ball("#A45CF0", "#35127A", toyPrints()),
-  ];
+  return [ball(FOOTBALL, "#3B559E"), ball(BEACH_BALL, "#6B4580"), ball(TOY, "#35127A")];
 }

@@ -6,7 +6,7 @@ const PREMULTIPLIED = 2;
 const RGBA_8888 = 4;
 const LINEAR = 1;
 const NO_MIPMAP = 0;
-const LINEAR_MIPMAP = 2;
+const NEAREST_MIPMAP = 1;
 
 const MOST_STRETCH = 1.11;
 // Shrunk further than this without mipmaps, a bitmap would lose whole pixels and shimmer.
@@ -28,7 +28,7 @@ function paintBitmap(canvas, { image, left, top }, mipmap, paint) {
 
 /** Draws a bitmap, a pixel to a unit, to be seen at `density`. `paint` may be null. */
 export function drawBitmap(canvas, bitmap, density, paint) {
-  if (density * MOST_SHRINK < bitmap.density) paintBitmap(canvas, bitmap, LINEAR_MIPMAP, paint);
+  if (density * MOST_SHRINK < bitmap.density) paintBitmap(canvas, bitmap, NEAREST_MIPMAP, paint);
   else if (paint !== null) paintBitmap(canvas, bitmap, NO_MIPMAP, paint);
   else canvas.drawPicture(bitmap.stamp);
 }

@@ -52,9 +52,13 @@ function specks(count, { width, top, bottom }, colour) {
   );
 }
 
+const reefRise = (height) => 60 + height * 0.17;
+
 function water({ width, height }) {
+  const aboveReef = rect(-1, -1, width + 2, height - reefRise(height) + 24);
   const depths = ["#27AEE0", [0.2, "#1C86D6"], [0.52, "#1C66C6"], [0.85, "#1F4DAC"], "#1F419C"];
-  return part(
+  return group(
+    { clip: aboveReef },
     rect(-1, -1, width + 2, height + 2, linear(depths)),
     rect(0, 0, width, height * 0.4, radial(["#B5FFF38C", "#7DEBFF00"], [0.55, 0], 0.8)),
     specks(22, { width, top: 40, bottom: height * 0.8 }, "#C8F4FF38"),
@@ -118,7 +122,8 @@ function shoal() {
 
 /** The layers from here on have their origin at the bottom left of the screen. */
 function farReef({ width, height }) {
-  const rise = 60 + height * 0.17;
+  const rise = reefRise(height);
+  const aboveSand = rect(-BLEED, -height, width + BLEED * 2, height - 34);
   const growth = repeat(Math.ceil(width / 130), (index) =>
     group(
       { x: 70 + index * 132, y: 26 - rise, scale: 0.8 },
@@ -126,7 +131,7 @@ function farReef({ width, height }) {
     ),
   );
   return group(
-    { clip: rect(-BLEED, -height, width + BLEED * 2, height) },
+    { clip: aboveSand },
     group({ opacity: 0.6 }, growth),
     rolling(
       width,

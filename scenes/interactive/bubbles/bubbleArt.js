@@ -32,7 +32,7 @@ const rainbow = (first) =>
     tintAt(first),
   ]);
 
-/** The coloured skin, which turns. It is described at a radius of 100. */
+/** The turning skin, described at a radius of 100; the clip trims its bitmap. */
 function film(radius, tint) {
   const colour = tintAt(tint);
   const rim = 1.6 + 130 / radius;
@@ -57,20 +57,20 @@ function film(radius, tint) {
   );
 }
 
-/** The reflections, which stay towards the light. */
-function shine(radius) {
-  return group(
-    { scale: radius / 94 },
-    path(
-      "M-79-27C-76-50-58-71-37-77C-28-78-26-68-33-64C-50-56-62-43-69-25C-72-19-80-20-79-27Z",
-      linear([WHITE, "#FFFFFFB3"]),
-    ),
-    circle(-19, -80, 4.6, WHITE),
-    line("M77 33A84 84 0 0 1 40 74", "#FFFFFF8C", 4.5),
+/** The reflections, which stay towards the light. Apart, they leave out the gap between them. */
+function shines(radius) {
+  const scale = radius / 94;
+  const gleam = path(
+    "M-79-27C-76-50-58-71-37-77C-28-78-26-68-33-64C-50-56-62-43-69-25C-72-19-80-20-79-27Z",
+    linear([WHITE, "#FFFFFFB3"]),
   );
+  return [
+    group({ scale }, gleam, circle(-19, -80, 4.6, WHITE)),
+    group({ scale }, line("M77 33A84 84 0 0 1 40 74", "#FFFFFF8C", 4.5)),
+  ];
 }
 
-const wholeBubble = (radius, tint) => [film(radius, tint), shine(radius)];
+const wholeBubble = (radius, tint) => [film(radius, tint), shines(radius)];
 
 /** The little bubbles that tumble inside a giant, waiting to be let out. */
 function brood() {
@@ -91,7 +91,7 @@ export function bubbleArt() {
   return {
     bubbles: DRAWN_RADII.map((radius) => ({
       films: repeat(TINT_COUNT, (tint) => film(radius, tint)),
-      shine: shine(radius),
+      shines: shines(radius),
     })),
     brood: part(brood()),
     ring: part(

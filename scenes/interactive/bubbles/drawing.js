@@ -1,6 +1,6 @@
 "worklet";
 import { ramp, wave, wobble, wrap } from "../../kit/motion.js";
-import { animate, drawPart, enter, perform, place, stretch } from "../../kit/place.js";
+import { animate, drawPart, enter, perform, place } from "../../kit/place.js";
 import { NOBODY } from "./bubbles.js";
 import { RING_SECONDS } from "./effects.js";
 import { FREE } from "./friends.js";
@@ -40,7 +40,7 @@ export function drawBubbles(canvas, world, art) {
     if (!bubble.alive || bubble.y - bubble.radius > world.height) continue;
     let drawing = 0;
     while (DRAWN_RADII[drawing] < bubble.size) drawing++;
-    const { films, shine } = art.bubbles[drawing];
+    const { films, shines } = art.bubbles[drawing];
     const scale = bubble.radius / DRAWN_RADII[drawing];
     const squash =
       wave(world.time, 0.75 - bubble.size / 300, bubble.phase) * 0.025 +
@@ -54,7 +54,10 @@ export function drawBubbles(canvas, world, art) {
     canvas.restore();
     if (bubble.rider !== NOBODY)
       perform(canvas, art.friends[bubble.rider], world.friends[bubble.rider]);
-    stretch(canvas, shine, bubble.x, bubble.y, scale * (1 + squash), scale * (1 - squash));
+    enter(canvas, bubble.x, bubble.y, scale * (1 + squash), scale * (1 - squash));
+    drawPart(canvas, shines[0], world);
+    drawPart(canvas, shines[1], world);
+    canvas.restore();
   }
 }
 

@@ -1,0 +1,47 @@
+import { owl } from "../../art/farm/owl.js";
+import { createParticles, stepParticles } from "../../kit/particles.js";
+import { createCast } from "../spots.js";
+import { bear } from "./animals/bear.js";
+import { fawn } from "./animals/fawn.js";
+import { fox } from "./animals/fox.js";
+import { hedgehog } from "./animals/hedgehog.js";
+import { rabbit } from "./animals/rabbit.js";
+import { squirrel } from "./animals/squirrel.js";
+import { gladeArt } from "./glade.js";
+import { stepAnimals } from "./habits.js";
+import { layoutFor } from "./layout.js";
+
+export { drawForest as draw } from "./drawing.js";
+
+export function art(size) {
+  return {
+    ...gladeArt(size, layoutFor(size)),
+    bear: bear(),
+    fawn: fawn(),
+    fox: fox(),
+    hedgehog: hedgehog(),
+    owl: owl(),
+    rabbit: rabbit(),
+    squirrel: squirrel(),
+  };
+}
+
+export function create(size, seed) {
+  "worklet";
+  const animals = ["bear", "fawn", "fox", "hedgehog", "owl", "rabbit", "squirrel"];
+  const world = {
+    time: 0,
+    width: size.width,
+    animals,
+    cast: createCast(animals, layoutFor(size), seed),
+    kickedLeaves: createParticles(9, seed),
+  };
+  stepAnimals(world, 0);
+  return world;
+}
+
+export function step(world, dt) {
+  "worklet";
+  stepAnimals(world, dt);
+  stepParticles(world.kickedLeaves, dt);
+}

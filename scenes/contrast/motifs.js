@@ -31,9 +31,9 @@ export const tulip = (ink) => [
   path("M0-10C18 10 14 26 0 26C-14 26-18 10 0-10Z", detailOn(ink)),
 ];
 
-export const leaf = (ink) => [
+export const leaf = (ink, vein = detailOn(ink)) => [
   path("M0 52C-42 26-36-24 0-56C36-24 42 26 0 52Z", ink),
-  path("M0 38C22 18 22-14 0-38Z", detailOn(ink)),
+  path("M0 38C22 18 22-14 0-38Z", vein),
 ];
 
 export const bone = (ink) =>

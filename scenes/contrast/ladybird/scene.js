@@ -1,0 +1,34 @@
+import { createActor } from "../../kit/actor.js";
+import { animate, enter, perform, place } from "../../kit/place.js";
+import { posed } from "../acting.js";
+import { garden } from "./garden.js";
+import { ladybird } from "./ladybird.js";
+import { stepLadybird } from "./walking.js";
+
+export function art(size) {
+  return { ...garden(size), ladybird: ladybird() };
+}
+
+export function step(world, dt) {
+  "worklet";
+  stepLadybird(world, dt);
+}
+
+export function create(size, seed) {
+  "worklet";
+  const scale = size.width > size.height ? 1 : 0.92;
+  const channels = { scale, smile: 0, heading: 0, walking: 0, open: 0 };
+  return posed({ ladybird: createActor(seed, channels) }, size, step);
+}
+
+export function draw(canvas, world, art) {
+  "worklet";
+  const { tiltX, tiltY } = world;
+  place(canvas, art.sky);
+  animate(canvas, art.flowers, world, tiltX * 4, tiltY * 3);
+  enter(canvas, tiltX * 10, tiltY * 8);
+  place(canvas, art.hill);
+  perform(canvas, art.ladybird, world.ladybird);
+  canvas.restore();
+  animate(canvas, art.border, world, tiltX * 24, tiltY * 8);
+}

@@ -1,0 +1,55 @@
+import { seahorse } from "../../art/sea/seahorse.js";
+import { turtle } from "../../art/sea/turtle.js";
+import { createParticles, stepParticles } from "../../kit/particles.js";
+import { createCast } from "../spots.js";
+import { clam } from "./animals/clam.js";
+import { clownfish } from "./animals/clownfish.js";
+import { crab } from "./animals/crab.js";
+import { dolphin } from "./animals/dolphin.js";
+import { jellyfish } from "./animals/jellyfish.js";
+import { ray } from "./animals/ray.js";
+import { spout, whale } from "./animals/whale.js";
+import { stepAnimals } from "./habits.js";
+import { lagoonArt } from "./lagoon.js";
+import { layoutFor } from "./layout.js";
+import { surfaceArt } from "./surface.js";
+
+export { drawOcean as draw } from "./drawing.js";
+
+export function art(size) {
+  const layout = layoutFor(size);
+  return {
+    ...surfaceArt(size, layout),
+    ...lagoonArt(size, layout),
+    clam: clam(),
+    clownfish: clownfish(),
+    crab: crab(),
+    dolphin: dolphin(),
+    jellyfish: jellyfish(),
+    whale: whale(),
+    spout: spout(),
+    visitors: [ray(), turtle(), seahorse()],
+  };
+}
+
+export function create(size, seed) {
+  "worklet";
+  const layout = layoutFor(size);
+  const animals = ["clam", "clownfish", "crab", "dolphin", "jellyfish", "visitor", "whale"];
+  const world = {
+    time: 0,
+    width: size.width,
+    layout,
+    animals,
+    cast: createCast(animals, layout, seed),
+    splashes: createParticles(12, seed),
+  };
+  stepAnimals(world, 0);
+  return world;
+}
+
+export function step(world, dt) {
+  "worklet";
+  stepAnimals(world, dt);
+  stepParticles(world.splashes, dt);
+}

@@ -31,7 +31,7 @@ async function writeFolder(folder, constant, pictures) {
 
 const thumbnails = [];
 for (const { id } of SCENES) {
-  const frame = frameOf(Skia, await loadScene(id), { screen: THUMBNAIL, scale: 2, ...POSES[id] });
+  const frame = frameOf(Skia, await loadScene(id), { screen: THUMBNAIL, scale: 2, at: POSES[id] });
   thumbnails.push([id, sharp(frame).resize(THUMBNAIL.width).webp(WEBP)]);
 }
 await writeFolder("assets/thumbnails", "THUMBNAILS", thumbnails);

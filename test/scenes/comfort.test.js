@@ -13,9 +13,9 @@ async function flicker(scene, options) {
   return { flashes: comfort.worstFlashRate(frames, RATE), reversal: comfort.worstReversal(frames) };
 }
 
-async function pattern(scene, screen) {
-  const { frames } = await film(scene, { seconds: 60, rate: 1 / 6, scale: 1 / 4, screen });
-  return { pairs: Math.max(...frames.map(comfort.mostRegularPairs)) };
+async function pattern(scene, screen, { seconds = 60, abreast = 1 } = {}) {
+  const { frames } = await film(scene, { seconds, rate: 1 / 6, scale: 1 / 4, screen });
+  return { pairs: Math.max(...frames.map((frame) => comfort.mostRegularPairs(frame, abreast))) };
 }
 
 // At five frames a second and an eighth of the size, half the short side a second is five pixels.
@@ -52,6 +52,14 @@ describe.each(SCENES)("$id", ({ id, category, interactive }) => {
   }
 
   if (category === "contrast") {
+    // One line can chance on eyes and antennae at even spaces, which two side by side do not.
+    it("keeps to five pairs through all its figures", async () => {
+      for (const screen of [PORTRAIT, LANDSCAPE]) {
+        const measures = await pattern(requireScene(id), screen, { seconds: 132, abreast: 2 });
+        expect(breaches(measures)).toEqual({});
+      }
+    });
+
     it("is black, white and red, and slow enough for a newborn to follow", async () => {
       expect(breaches(await newbornFit(requireScene(id)))).toEqual({});
     });
@@ -92,6 +100,7 @@ describe("the limits catch", () => {
   it("six pairs of stripes, but not five", async () => {
     const still = (count) => bars(count, "#FFFFFF", () => 0);
     expect(breaches(await pattern(still(6), PORTRAIT))).toEqual({ pairs: 6 });
+    expect(breaches(await pattern(still(6), PORTRAIT, { abreast: 2 }))).toEqual({ pairs: 6 });
     expect(breaches(await pattern(still(5), PORTRAIT))).toEqual({});
   });
 

@@ -23,6 +23,8 @@ describe.each(SCENES)("$id", ({ id }) => {
     serialised.frames.forEach((frame, i) => {
       expect(changedShare(direct.frames[i].pixels, frame.pixels)).toBe(0);
     });
+    // A layer's first look at the world copies it between threads, which a cycle would overflow.
+    expect(() => JSON.stringify(serialised.world)).not.toThrow();
   });
 });
 

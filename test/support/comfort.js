@@ -102,19 +102,22 @@ function* scanLines(frame) {
   }
 }
 
-/** The longest run of evenly spaced, high-contrast light-dark pairs along any straight line. */
-export function mostRegularPairs(frame) {
+function regularPairsAlong(series) {
+  const edges = swings(series, (dark, bright) => bright - dark >= 0.4 && bright >= dark * 4);
   let most = 0;
-  for (const series of scanLines(frame)) {
-    const edges = swings(series, (dark, bright) => bright - dark >= 0.4 && bright >= dark * 4);
-    let run = Math.min(edges.length, 3);
-    for (let i = 3; i < edges.length; i++) {
-      const change = (edges[i] - edges[i - 2]) / (edges[i - 1] - edges[i - 3]);
-      run = change > 1 / 1.5 && change < 1.5 ? run + 1 : 3;
-      most = Math.max(most, Math.ceil(run / 2));
-    }
+  let run = Math.min(edges.length, 3);
+  for (let i = 3; i < edges.length; i++) {
+    const change = (edges[i] - edges[i - 2]) / (edges[i - 1] - edges[i - 3]);
+    run = change > 1 / 1.5 && change < 1.5 ? run + 1 : 3;
+    most = Math.max(most, Math.ceil(run / 2));
   }
   return most;
+}
+
+/** The longest run of evenly spaced, high-contrast light-dark pairs on `abreast` neighbouring lines. */
+export function mostRegularPairs(frame, abreast) {
+  const counts = Array.from(scanLines(frame), regularPairsAlong);
+  return Math.max(...counts.map((_, first) => Math.min(...counts.slice(first, first + abreast))));
 }
 
 /** The share of pixels that are no mixture of black, white and red. */

@@ -26,7 +26,7 @@ export async function film(scene, { seconds, rate, rough = false, tilt = [0, 0],
     frames.push(withLuminance({ width, height, pixels: playback.pixels() }));
   }
   playback.dispose();
-  return { frames, events: playback.events };
+  return { frames, events: playback.events, world: playback.world };
 }
 
 /** The share of pixels that visibly differ between two sets of RGBA bytes. */

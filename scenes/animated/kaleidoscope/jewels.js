@@ -16,17 +16,17 @@ import {
   soft,
 } from "../../kit/shapes.js";
 
-// Light, middle and dark, which chamber.js picks by their place in this list. Mirrors multiply
-// every edge, so even the darks keep a quarter of white's luminance and make no harsh pattern.
+// Light, middle and dark, which chamber.js picks by their place in this list. Even the darks are
+// lighter than the rosette, so that no piece melts into it.
 const TINTS = [
-  ["#FFC2D2", "#FF5C85", "#FF2E6E"],
-  ["#FFDDA8", "#FF9030", "#FA5A14"],
-  ["#FFF6B0", "#FFC61F", "#F58A00"],
-  ["#D8FFB0", "#4FD052", "#0AA050"],
-  ["#B8FFF0", "#14CFC4", "#0098B0"],
-  ["#BDE8FF", "#3AA8FF", "#1F86FF"],
-  ["#E8D0FF", "#B880FF", "#A262FF"],
-  ["#FFD0F5", "#FA6BD8", "#EE38C0"],
+  ["#FFDCE4", "#FF9CB4", "#FF7898"],
+  ["#FFE8B8", "#FFAE48", "#FF8A2A"],
+  ["#FFF6B0", "#FFD52E", "#FFAA14"],
+  ["#E6FFB0", "#92EC58", "#48D060"],
+  ["#C8FFF0", "#4CF0D4", "#1CD4C4"],
+  ["#DCF6FF", "#8CE0FF", "#58C8FF"],
+  ["#FFF4C8", "#FFDC78", "#FFB85A"],
+  ["#FFE2F8", "#FFAAE8", "#FF8ADA"],
 ];
 
 const lit = ([light, middle, dark]) =>

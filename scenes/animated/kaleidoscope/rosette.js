@@ -1,7 +1,7 @@
 // The stained glass behind the jewels: rings of petals, each overlapping the next. A point is first
 // folded into the 30° between two mirrors.
 export const ROSETTE = `
-uniform float3 daylight;
+uniform float3 root;
 uniform float3 first;
 uniform float3 second;
 uniform float growth;
@@ -23,8 +23,8 @@ half4 main(float2 point) {
   float top = max(along.x, along.y);
 
   float3 glass = mix(first, second, saturate((along.y - along.x) * 150.0 + 0.5));
-  float3 colour = mix(daylight, glass, top * top * (0.95 + 0.4 * min(along.x, along.y)));
+  float3 colour = mix(root, glass, top * top * (0.95 + 0.4 * min(along.x, along.y)));
   float2 toEdge = abs(along - 0.5);
   float leading = saturate(max(toEdge.x, toEdge.y) * 130.0 - 63.2);
-  return half4(mix(saturate(colour), float3(1.0), leading), 1.0);
+  return half4(mix(saturate(colour), float3(0.72, 0.76, 1.0), leading * 0.8), 1.0);
 }`;

@@ -14,13 +14,14 @@ import {
 import { jewelArt } from "./jewels.js";
 import { ROSETTE } from "./rosette.js";
 
-// Daylight, and the two tints of the petals that it shines through.
+// The glass at the petals' roots, and the two tints of their tips. All are mid-tones, deep enough
+// for the jewels to glow against, and too light to make harsh stripes with them.
 const PALETTES = paletteTable([
-  ["#FFF8DC", "#FFB0CE", "#FFD873"],
-  ["#F0FFFC", "#8FD4FF", "#8CF0CF"],
-  ["#FFFDE0", "#B8EE8A", "#FFE070"],
-  ["#FFF0FA", "#C9B0FF", "#FFB5DE"],
-  ["#F2F8FF", "#8FDCFF", "#C4B8FF"],
+  ["#5C62FF", "#0A8AFF", "#BC50FF"],
+  ["#0A72F5", "#009CA6", "#4480FF"],
+  ["#964CFF", "#F42CB0", "#9468FF"],
+  ["#2E6CFF", "#B058FF", "#0098B4"],
+  ["#7C58FF", "#2C84FF", "#E834CC"],
 ]);
 const GROWTH = 9;
 const POINTED = 10;

@@ -1,5 +1,6 @@
-// The ghost's place is above the big pumpkin, which it hides behind.
+export const MOON_RADIUS = 80;
 
+// The ghost's place is above the big pumpkin, which it hides behind.
 export const COMPOSITIONS = {
   tall: {
     horizon: [0, 372, 1],

@@ -1,14 +1,14 @@
 import { createActor, stepActor } from "../../kit/actor.js";
-import { wave, wrap } from "../../kit/motion.js";
+import { ramp, wave, wrap } from "../../kit/motion.js";
 import { enter, perform, place, stretch } from "../../kit/place.js";
 import { rect } from "../../kit/shapes.js";
-import { createFlurry, drawFlurry, stepFlurry } from "../flurry.js";
+import { createFlurry, stepFlurry } from "../flurry.js";
 import { actorAt, compose, enterLayer } from "../staging.js";
 import { bat, ghost, spider } from "./art/friends.js";
 import { kitten } from "./art/kitten.js";
 import { nightArt } from "./art/night.js";
 import { pumpkinArt } from "./art/pumpkins.js";
-import { COMPOSITIONS } from "./layout.js";
+import { COMPOSITIONS, MOON_RADIUS } from "./layout.js";
 import { stepStory } from "./story.js";
 
 export function art(size) {
@@ -61,6 +61,16 @@ function drawSpider(canvas, { spider, sites }, art) {
   canvas.restore();
 }
 
+// A leaf fades away in the moon's halo, so that none crosses its face.
+function drawLeaves(canvas, { leaves, moon }, art) {
+  "worklet";
+  for (let i = 0; i < leaves.length; i++) {
+    const { x, y, size, angle } = leaves[i];
+    const gap = Math.hypot(x - moon.x, y - moon.y) - MOON_RADIUS * moon.scale;
+    place(canvas, art.leaves[i % art.leaves.length], x, y, size, angle, ramp(gap, 20, 56));
+  }
+}
+
 function drawPumpkins(canvas, { pumpkins, time }, art) {
   "worklet";
   for (let i = 0; i < pumpkins.length; i++) {
@@ -86,7 +96,7 @@ export function draw(canvas, world, art) {
   place(canvas, art.patch);
   drawSpider(canvas, world, art);
   place(canvas, art.oak);
-  drawFlurry(canvas, world.leaves, art.leaves);
+  drawLeaves(canvas, world, art);
   perform(canvas, art.bat, world.bat);
   perform(canvas, art.ghost, world.ghost);
   if (!kitten.far) perform(canvas, art.kitten, kitten);

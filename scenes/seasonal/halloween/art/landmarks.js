@@ -11,6 +11,7 @@ import {
   volume,
 } from "../../../kit/shapes.js";
 import { friendlyFace, halo } from "../../sketching.js";
+import { MOON_RADIUS } from "../layout.js";
 
 const WINDOW = linear(["#FFF0A0", "#FFB84A"]);
 const BARK = "#3C2260";
@@ -30,7 +31,7 @@ export function moon() {
     [-8, -60, 5],
   ];
   return part(
-    circle(0, 0, 80, volume("#FFFBDC", "#FFD878")),
+    circle(0, 0, MOON_RADIUS, volume("#FFFBDC", "#FFD878")),
     craters.map(([x, y, radius]) => circle(x, y, radius, linear(["#F2C26A70", "#F9DC9440"]))),
     friendlyFace(0, 2, 1.25, "#7A4A32"),
   );

@@ -28,16 +28,16 @@ function lidded(x, y, radius, lash, ...open) {
 }
 
 /** A white eye with a roving pupil, for a red or black face. */
-export function wideEye(x, y, radius, white = WHITE) {
+export function wideEye(x, y, radius) {
   // The highlight is a notch in the pupil: a separate spot would make two eyes six fine stripes.
   const pupil = [ellipse(0, 0, 15.4, 16.6, BLACK), circle(7.6, -8.4, 5.8, WHITE)];
   const gaze = joint({ lookX: { x: 3.4 }, lookY: { y: 3.4 } }, pupil);
-  return lidded(x, y, radius, WHITE, ellipse(0, 0, 20, 21.5, white), gaze);
+  return lidded(x, y, radius, WHITE, ellipse(0, 0, 20, 21.5, WHITE), gaze);
 }
 
 /** A black eye, for a white face. */
-export function darkEye(x, y, radius, { lashes, glint = WHITE } = {}) {
-  const pupil = [ellipse(0, 0, 20, 22, BLACK), circle(6, -8, 7, glint)];
+export function darkEye(x, y, radius, { lashes } = {}) {
+  const pupil = [ellipse(0, 0, 20, 22, BLACK), circle(6, -8, 7, WHITE)];
   return joint({ lookX: { x: 4 }, lookY: { y: 4 } }, lidded(x, y, radius, BLACK, lashes, pupil));
 }
 

@@ -1,35 +1,44 @@
-import { circle, ellipse, group, joint, line, mirrored, part } from "../../kit/shapes.js";
+import { circle, ellipse, joint, line, mirrored, part, volume } from "../../kit/shapes.js";
 import { darkEye, grin, pairOf } from "../features.js";
-import { BLACK, BLUSH, DEEP_RED, GREY, RED, RED_BODY } from "../palette.js";
+import { BLUSH, CORAL, DEEP_RED, RED, RED_BODY, WHITE } from "../palette.js";
 
 export function head() {
   const feeler = joint(
     { at: [16, -40], sway: { rotate: 9, rate: 0.5 }, smile: { rotate: 12 } },
-    line("M16-40Q18-60 29-68", RED, 6),
-    circle(31, -70, 9, RED),
+    line("M16-40Q17-58 28-64", DEEP_RED, 8),
+    line("M16-40Q17-58 28-64", RED, 5),
+    circle(31, -66, 9, RED_BODY, { stroke: DEEP_RED, strokeWidth: 2 }),
   );
   return part(
     mirrored(feeler),
-    circle(0, 1, 51, DEEP_RED),
-    circle(0, 0, 49, RED_BODY),
+    ellipse(0, 1, 56, 51, DEEP_RED),
+    ellipse(0, 0, 54, 49, RED_BODY),
     joint(
-      { lookX: { x: 5 }, lookY: { y: 4 } },
-      mirrored(ellipse(31, 17, 8, 6, BLUSH)),
-      pairOf(darkEye, 21, -7, 11.5),
-      grin(13, 30),
+      { lookX: { x: 3 }, lookY: { y: 2 } },
+      ellipse(0, 7, 45, 37, WHITE),
+      mirrored(ellipse(29, 19, 8, 6.5, BLUSH)),
+      pairOf(darkEye, 19, 0, 10),
+      grin(16, 30, CORAL, BLUSH),
     ),
   );
 }
 
-/** Seen from above, heading right. */
-export function segment() {
-  const foot = (phase) =>
-    joint({ sway: { rotate: 16, rate: 1, phase } }, line("M0 26V41H5", GREY, 9));
+const PINK_BODY = volume("#FF9298", "#F9636D");
+
+/** A plump bead on two feet, which stays upright whichever way the caterpillar goes. */
+function segment(fill, gloss) {
+  const foot = (x, phase) =>
+    joint(
+      { at: [x, 18], sway: { rotate: 14, rate: 1, phase } },
+      line(`M${x} 22V40`, CORAL, 9),
+      ellipse(x, 43, 8.5, 6.5, CORAL),
+    );
   return part(
-    foot(0),
-    group({ scaleY: -1 }, foot(0.5)),
-    circle(-1, 0, 35, DEEP_RED),
-    circle(1, 0, 33, RED_BODY),
-    circle(-10, 0, 10, BLACK),
+    foot(-11, 0),
+    foot(11, 0.2),
+    circle(0, 0, 34, fill),
+    line("M-14-21Q-7-26 2-25", gloss, 5),
   );
 }
+
+export const segments = () => [segment(PINK_BODY, "#FFC9CC"), segment(RED_BODY, BLUSH)];

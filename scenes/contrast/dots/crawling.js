@@ -1,11 +1,11 @@
 "worklet";
 import { lookAt, stepActor } from "../../kit/actor.js";
-import { DEGREES, TAU, wave } from "../../kit/motion.js";
+import { TAU, wave } from "../../kit/motion.js";
 import { laugh } from "../acting.js";
 
-export const SEGMENTS = 4;
+export const SEGMENTS = 5;
 const SPEED = 52;
-const GAP = 54;
+const GAP = 52;
 const STRIDES_A_GAP = 4;
 
 /** Puts `point` on a loop pinched at the waist, like a peanut, and returns its units a radian. */
@@ -19,8 +19,6 @@ function follow(point, world, angle) {
   const acrossRate = (Math.cos(angle) + Math.cos(angle * 3) * 1.2) * short;
   point.x = world.width / 2 + (wide ? along : across) + world.tiltX * 12;
   point.y = world.height / 2 + (wide ? across : along) + world.tiltY * 12 + 10;
-  const heading = wide ? Math.atan2(acrossRate, alongRate) : Math.atan2(alongRate, acrossRate);
-  point.rotation = heading * DEGREES;
   return Math.hypot(alongRate, acrossRate);
 }
 
@@ -32,7 +30,7 @@ export function stepCaterpillar(world, dt) {
   world.crawled = (angle + (SPEED * (1 + wave(time, 0.5, 0.2) * 0.5) * dt) / stride) % TAU;
 
   for (let i = 0; i < segments.length; i++) {
-    const gap = GAP + (i === 0 ? 12 : -i) + wave(time, 0.5, -i * 0.14) * 5;
+    const gap = GAP + (i === 0 ? 14 : -i * 3) + wave(time, 0.5, -i * 0.14) * 4;
     for (let taken = 0; taken < STRIDES_A_GAP; taken++) {
       angle -= gap / STRIDES_A_GAP / stride;
       stride = follow(segments[i], world, angle);

@@ -4,13 +4,13 @@ import { posed } from "../acting.js";
 import { BLACK } from "../palette.js";
 import { createRound, printPen, stepRound } from "../pattern.js";
 import { press } from "../press.js";
-import { head, segment } from "./caterpillar.js";
+import { head, segments } from "./caterpillar.js";
 import { SEGMENTS, stepCaterpillar } from "./crawling.js";
 import { arrangeDots, createDots, traceDots } from "./field.js";
 import { FORMATIONS } from "./formations.js";
 
 export function art(size) {
-  return { press: press(size, BLACK), head: head(), segment: segment() };
+  return { press: press(size, BLACK), head: head(), segments: segments() };
 }
 
 export function step(world, dt) {
@@ -29,7 +29,7 @@ export function create(size, seed) {
     segments: [],
     crawled: 2,
   };
-  for (let i = 0; i < SEGMENTS; i++) own.segments.push({ x: 0, y: 0, rotation: 0, time: 0 });
+  for (let i = 0; i < SEGMENTS; i++) own.segments.push({ x: 0, y: 0, time: 0 });
   return posed(own, size, step);
 }
 
@@ -39,7 +39,7 @@ export function draw(canvas, world, art) {
   printPen(canvas, art.press);
   for (let i = SEGMENTS - 1; i >= 0; i--) {
     const piece = world.segments[i];
-    animate(canvas, art.segment, piece, piece.x, piece.y, 1.25 - i * 0.08, piece.rotation);
+    animate(canvas, art.segments[i % 2], piece, piece.x, piece.y, 1.22 - i * i * 0.024);
   }
   perform(canvas, art.head, world.head);
 }

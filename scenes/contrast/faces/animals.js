@@ -1,8 +1,9 @@
 import { circle, ellipse, group, joint, line, mirrored, path, soft } from "../../kit/shapes.js";
 import { darkEye, edged, grin, pairOf, wideEye } from "../features.js";
-import { bone, heart, leaf, moon, paw, sprat, star, sun, wheel } from "../motifs.js";
-import { BLACK, BLUSH, DEEP_RED, GREY, RED, WHITE } from "../palette.js";
+import { heart, wheel } from "../motifs.js";
+import { BLACK, BLUSH, DEEP_RED, RED, WHITE } from "../palette.js";
 import { brows, cheeks, gazing, shoulders, twitching } from "./anatomy.js";
+import { arch, fullMoon, kennel, sunburst, sunrise } from "./backdrops.js";
 
 function muzzle(y, scale, nose = BLACK) {
   return group(
@@ -15,23 +16,23 @@ function muzzle(y, scale, nose = BLACK) {
 
 export const panda = () => ({
   paper: WHITE,
-  motifs: [leaf, heart],
+  backdrop: sunrise(),
   body: [shoulders(BLACK), ellipse(0, 390, 112, 160, WHITE), group({ y: 330 }, heart(RED))],
   head: [
     mirrored(twitching([90, -80], circle(118, -114, 56, BLACK))),
     edged(
       BLACK,
-      11,
+      6,
       path(
         "M0-134C96-134 160-56 164 34C166 116 84 152 0 152C-84 152-166 116-164 34C-160-56-96-134 0-134Z",
         WHITE,
       ),
     ),
     gazing(
-      mirrored(ellipse(68, 0, 45, 58, BLACK, { rotate: -28 })),
+      mirrored(ellipse(72, 2, 47, 60, BLACK, { rotate: -28 })),
       cheeks(108, 80, 19),
-      [-64, 64].map((x) => wideEye(x, -4, 27, GREY)),
-      muzzle(52, 0.98),
+      pairOf(wideEye, 62, -8, 29),
+      muzzle(62, 0.8),
     ),
   ],
 });
@@ -47,21 +48,26 @@ export function cat() {
   ];
   return {
     paper: BLACK,
-    motifs: [sprat, heart],
+    backdrop: arch(),
     body: [
       shoulders(WHITE),
-      mirrored([290, 380].map((y) => soft(`M180 ${y - 26}L84 ${y + 8}L180 ${y + 22}Z`, BLACK, 8))),
+      group(
+        { clip: shoulders(WHITE) },
+        mirrored(
+          [290, 380].map((y) => soft(`M180 ${y - 26}L84 ${y + 8}L180 ${y + 22}Z`, BLACK, 8)),
+        ),
+      ),
       ellipse(0, 110, 120, 56, BLACK),
       group({ y: 196 }, mirrored(soft("M0 0L56-26V26Z", RED, 16)), circle(0, 0, 16, BLACK)),
     ],
     head: [
       skull,
       mirrored(twitching([90, -80], ear)),
-      soft("M-11-112H11L0-60Z", GREY, 7),
-      mirrored(soft("M28-108L46-104L30-72Z", GREY, 6)),
+      soft("M-11-112H11L0-60Z", BLACK, 7),
+      mirrored(soft("M28-108L46-104L30-72Z", BLACK, 6)),
       gazing(
         pairOf(darkEye, 66, 4, 30),
-        mirrored(twitching([60, 70], line("M92 62L156 52M92 86L144 100", GREY, 7))),
+        mirrored(twitching([60, 70], line("M92 62L156 52M92 86L144 100", BLACK, 6))),
         muzzle(54, 0.86, RED),
       ),
     ],
@@ -71,17 +77,17 @@ export function cat() {
 export function puppy() {
   const ear = soft(
     "M70-136C130-160 178-90 178 0C178 60 128 66 118 14C110-40 100-90 70-136Z",
-    GREY,
+    BLACK,
     16,
   );
   return {
     paper: BLACK,
-    motifs: [bone, paw],
+    backdrop: kennel(),
     body: [
       shoulders(WHITE),
       [circle(-92, 300, 36, BLACK), circle(84, 372, 46, BLACK)],
-      line("M-84 156Q0 206 84 156", RED, 34),
-      circle(0, 220, 24, GREY),
+      line("M-84 156Q0 206 84 156", BLACK, 34),
+      circle(0, 220, 24, RED),
     ],
     head: [
       edged(
@@ -97,7 +103,7 @@ export function puppy() {
         ellipse(55, -24, 45, 54, BLACK, { rotate: -14 }),
         cheeks(92, 66, 18),
         darkEye(-54, -18, 24),
-        wideEye(54, -18, 28, GREY),
+        wideEye(54, -18, 28),
         muzzle(40, 1.16),
       ),
     ],
@@ -106,8 +112,8 @@ export function puppy() {
 
 export const lion = () => ({
   paper: WHITE,
-  motifs: [sun, paw],
-  body: [shoulders(RED), ellipse(0, 390, 90, 150, WHITE)],
+  backdrop: sunburst(),
+  body: [shoulders(BLACK), ellipse(0, 390, 90, 150, WHITE)],
   head: [
     joint(
       { sway: { rotate: 4, rate: 0.15 }, smile: { scale: 0.03 } },
@@ -119,18 +125,18 @@ export const lion = () => ({
       "M0-78Q20-110 50-102C100-84 124-30 124 24C124 94 64 132 0 132C-64 132-124 94-124 24C-124-30-100-84-50-102Q-20-110 0-78Z",
       WHITE,
     ),
-    gazing(brows(52, -50), cheeks(82, 46, 18), pairOf(darkEye, 52, -10, 23), muzzle(30, 1)),
+    gazing(brows(52, -50), cheeks(82, 46, 18), pairOf(darkEye, 52, -10, 23), muzzle(30, 1, RED)),
   ],
 });
 
 const feather = ([x, y]) => group({ x, y }, soft("M-24 0H24C22 36-22 36-24 0Z", RED, 4));
 
 export const owl = () => ({
-  paper: WHITE,
-  motifs: [moon, star],
+  paper: RED,
+  backdrop: fullMoon(),
   body: [
     ellipse(0, 330, 172, 240, BLACK),
-    mirrored(path("M136 180C196 250 196 400 150 500C90 400 84 260 136 180Z", GREY)),
+    mirrored(path("M136 180C196 250 196 400 150 500C90 400 84 260 136 180Z", BLUSH)),
     [
       [-36, 216],
       [36, 216],

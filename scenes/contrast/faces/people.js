@@ -1,11 +1,15 @@
 // A sitter's head is drawn about the origin, within 180 units. Its body runs off the page.
 import { circle, ellipse, group, line, mirrored, path, rect, soft } from "../../kit/shapes.js";
 import { darkEye, grin, pairOf } from "../features.js";
-import { balloon, cloud, daisy, heart, star, sun, tulip, wheel } from "../motifs.js";
-import { BLACK, DEEP_RED, GREY, RED, WHITE } from "../palette.js";
+import { daisy, heart, wheel } from "../motifs.js";
+import { BLACK, BLUSH, DEEP_RED, RED, WHITE } from "../palette.js";
 import { brows, cheeks, gazing, shoulders, twitching } from "./anatomy.js";
+import { rainbow, rosette, sea, valentine } from "./backdrops.js";
 
-const ear = (x, y, radius) => circle(x, y, radius, WHITE, { stroke: GREY, strokeWidth: 9 });
+const ear = (x, y, radius) => [
+  circle(x, y, radius + 5, WHITE),
+  circle(x + 3, y, radius * 0.55, BLUSH),
+];
 
 function lashedEyes(spread, y, radius) {
   const lashes = (side) => group({ scaleX: side }, line("M14-8Q24-9 29-17", BLACK, 6));
@@ -14,14 +18,14 @@ function lashedEyes(spread, y, radius) {
 
 export const baby = () => ({
   paper: BLACK,
-  motifs: [star, cloud],
+  backdrop: rosette(),
   body: [
-    shoulders(RED),
+    shoulders(WHITE),
     ellipse(0, 150, 112, 76, DEEP_RED),
-    group({ y: 320, scale: 1.3 }, heart(WHITE)),
+    group({ y: 320, scale: 1.3 }, heart(RED)),
   ],
   head: [
-    mirrored(circle(152, 18, 30, WHITE), line("M160 6Q171 16 161 30", GREY, 6)),
+    mirrored(circle(152, 18, 30, WHITE), line("M160 6Q171 16 161 30", BLUSH, 6)),
     path(
       "M0-158C92-158 146-92 148-6C162 96 92 156 0 156C-92 156-162 96-148-6C-146-92-92-158 0-158Z",
       WHITE,
@@ -30,7 +34,7 @@ export const baby = () => ({
     gazing(
       brows(62, -42),
       cheeks(96, 62, 24),
-      line("M-12 46Q0 56 12 46", GREY, 7),
+      line("M-12 46Q0 56 12 46", BLUSH, 7),
       pairOf(darkEye, 62, 8, 27),
       grin(76, 84),
     ),
@@ -39,7 +43,7 @@ export const baby = () => ({
 
 export const mother = () => ({
   paper: WHITE,
-  motifs: [heart, tulip],
+  backdrop: valentine(),
   body: [
     shoulders(BLACK),
     path("M-36 110H36V160Q44 178 74 184C60 262-60 262-74 184Q-44 178-36 160Z", WHITE),
@@ -58,7 +62,7 @@ export const mother = () => ({
     group({ x: -92, y: -104, scale: 0.72 }, daisy(RED, BLACK)),
     gazing(
       cheeks(80, 58, 20),
-      line("M-10 48Q0 57 10 48", GREY, 6.5),
+      line("M-10 48Q0 57 10 48", BLUSH, 6.5),
       lashedEyes(54, 8, 23),
       grin(76, 80, RED, DEEP_RED),
     ),
@@ -67,14 +71,14 @@ export const mother = () => ({
 
 export const father = () => ({
   paper: WHITE,
-  motifs: [cloud, sun],
+  backdrop: sea(),
   body: [
     shoulders(BLACK),
     group(
       { clip: shoulders(BLACK) },
       line("M-210 340L-140 290L-70 340L0 290L70 340L140 290L210 340", RED, 40),
     ),
-    rect(-82, 140, 164, 78, RED, { radius: 34 }),
+    rect(-82, 140, 164, 78, WHITE, { radius: 34 }),
   ],
   head: [
     mirrored(ear(144, 0, 24)),
@@ -87,12 +91,7 @@ export const father = () => ({
       WHITE,
     ),
     grin(92, 100, WHITE),
-    gazing(
-      mirrored(circle(58, -18, 45, null, { stroke: GREY, strokeWidth: 11 })),
-      line("M-13-24Q0-34 13-24", GREY, 10),
-      line("M-14 26Q0 40 14 26", GREY, 7),
-      pairOf(darkEye, 58, -18, 21),
-    ),
+    gazing(cheeks(94, 30, 18), line("M-14 26Q0 40 14 26", BLUSH, 7), pairOf(darkEye, 56, -20, 26)),
   ],
 });
 
@@ -105,7 +104,7 @@ export function girl() {
   const bow = [mirrored(soft("M0 0L30-17V17Z", RED, 12)), circle(0, 0, 11, DEEP_RED)];
   return {
     paper: WHITE,
-    motifs: [balloon, daisy],
+    backdrop: rainbow(),
     body: [
       shoulders(BLACK),
       mirrored(path("M2 180L88 178C104 250 14 270 2 180Z", WHITE)),
@@ -121,7 +120,7 @@ export function girl() {
       mirrored(group({ x: 90, y: -84, rotate: 42 }, bow)),
       gazing(
         cheeks(88, 72, 20),
-        line("M-12 58Q0 68 12 58", GREY, 7),
+        line("M-12 58Q0 68 12 58", BLUSH, 7),
         lashedEyes(56, 20, 25),
         grin(86, 84),
       ),

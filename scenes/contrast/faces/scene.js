@@ -1,7 +1,7 @@
 // A board book: each face has a page, which slides away across the screen's short side.
 import { createActor, stepActor } from "../../kit/actor.js";
 import { ramp, swell, wave } from "../../kit/motion.js";
-import { animate, enter, perform, place } from "../../kit/place.js";
+import { enter, perform, place } from "../../kit/place.js";
 import { laugh, posed } from "../acting.js";
 import { page, SITTERS } from "./pages.js";
 
@@ -41,7 +41,8 @@ function drawPage(canvas, world, leaf, offset) {
   const wide = width > height;
   enter(canvas, wide ? 0 : offset * width, wide ? offset * height : 0);
   place(canvas, leaf.paper);
-  animate(canvas, leaf.trimmings, world, -tiltX * 10, -tiltY * 10);
+  const shift = wave(world.time, 0.07, 0) * 8 - (wide ? tiltX : tiltY) * 12;
+  place(canvas, leaf.backdrop, width / 2 + (wide ? shift : 0), height / 2 + (wide ? 0 : shift));
   place(canvas, leaf.body, width / 2 + tiltX * 8, height / 2 + tiltY * 8);
   perform(canvas, leaf.head, world.face);
   canvas.restore();

@@ -16,8 +16,7 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const scale = size.width > size.height ? 1 : 0.92;
-  const channels = { scale, smile: 0, heading: 0, walking: 0, open: 0 };
+  const channels = { scale: 0.88, smile: 0, heading: 0, walking: 0, open: 0 };
   return posed({ ladybird: createActor(seed, channels) }, size, step);
 }
 
@@ -25,8 +24,8 @@ export function draw(canvas, world, art) {
   "worklet";
   const { tiltX, tiltY } = world;
   place(canvas, art.sky);
-  animate(canvas, art.flowers, world, tiltX * 4, tiltY * 3);
-  enter(canvas, tiltX * 10, tiltY * 8);
+  animate(canvas, art.flowers, world, tiltX * 2, tiltY * 3);
+  enter(canvas, tiltX * 5, tiltY * 8);
   place(canvas, art.hill);
   perform(canvas, art.ladybird, world.ladybird);
   canvas.restore();

@@ -4,7 +4,7 @@ import { clamp, DEGREES, ramp, swell, wave, wobble } from "../../kit/motion.js";
 import { laugh } from "../acting.js";
 import { groundAt } from "./layout.js";
 
-const MARGIN = 104;
+const MARGIN = 126;
 const PAUSE_SECONDS = 3;
 
 const STRETCH = 0;
@@ -32,11 +32,11 @@ export function stepLadybird(world, dt) {
   const slope = (groundAt(world, x + 1) - groundAt(world, x)) * DEGREES;
   ladybird.x = x;
   ladybird.y = groundAt(world, x);
-  ladybird.lift = aloft * (height * 0.08 + 24 + wave(age, 0.35, 0) * 8) + skipping * 34;
-  ladybird.rotation = slope * (1 - aloft) + aloft * way * 8;
+  ladybird.lift = aloft * (height * 0.09 + wave(age, 0.35, 0) * 8) + skipping * 34;
   // She turns to face the baby at each end, and while her wings are open.
   ladybird.open = manner === FLY ? swell(age, 0, seconds + 1, 1.4) : stretching;
-  ladybird.heading = way * moving * (1 - ladybird.open * 0.8);
+  ladybird.rotation = slope * (1 - ramp(ladybird.open, 0, 0.4)) + aloft * way * 7;
+  ladybird.heading = way * moving * (1 - ladybird.open * 0.92);
   ladybird.walking = moving * (1 - ramp(aloft, 0, 0.3) * 0.7);
   const landing = manner === FLY ? wobble(age - seconds + 0.6, 0.8, 2) : 0;
   ladybird.squash = landing * 0.1 - skipping * 0.04 + ladybird.breath * 0.012;

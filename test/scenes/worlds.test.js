@@ -8,7 +8,7 @@ import {
   LAP_SECONDS,
   STATION_AT,
 } from "../../scenes/worlds/railway/journey.js";
-import { PISTON } from "../../scenes/worlds/railway/layout.js";
+import { PISTON, TRAIN_ENDS } from "../../scenes/worlds/railway/layout.js";
 import * as railway from "../../scenes/worlds/railway/scene.js";
 import { LANDSCAPE, PORTRAIT, simulate, TABLET } from "../../scripts/scenes/playback.js";
 
@@ -77,6 +77,18 @@ describe("railway", () => {
     expect(Math.min(...steps)).toBeCloseTo(0);
     expect(Math.max(...changes(steps).map(Math.abs))).toBeLessThan(0.05);
   });
+
+  it.each(SCREENS)(
+    "shows the whole engine for most of a lap, and the last wagon too, on %j",
+    (screen) => {
+      const views = watch(railway, { screen, seconds: LAP_SECONDS }, ({ focus, span }) => ({
+        engine: focus + span / 2 > TRAIN_ENDS.front - 20,
+        lastWagon: focus - span / 2 < TRAIN_ENDS.back + 20,
+      }));
+      expect(views.filter(({ engine }) => engine).length / views.length).toBeGreaterThan(0.75);
+      expect(views.some(({ lastWagon }) => lastWagon)).toBe(true);
+    },
+  );
 
   it("keeps the connecting rod joined to the crank and the piston", () => {
     const gaps = watch(railway, { seconds: 4 }, ({ gear }) =>

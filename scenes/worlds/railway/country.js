@@ -1,4 +1,5 @@
 // The layers that roll by. Each piece stands on the origin.
+import { cheeks, smile } from "../../art/face.js";
 import { marked } from "../../art/farm/anatomy.js";
 import { cloud, flower, grassTuft } from "../../art/scenery.js";
 import {
@@ -12,93 +13,55 @@ import {
   path,
   rect,
   repeat,
-  soft,
   volume,
 } from "../../kit/shapes.js";
 import { billow, scatter } from "../outlines.js";
+import { GRASS } from "./hills.js";
 import { TRACK_LENGTH } from "./layout.js";
 
 const HIGH_SKY = "#6CC4F4";
-const LOW_SKY = "#BDEBF7";
+const LOW_SKY = "#A8E2F7";
+const MEADOW = linear(["#58B468", [0.18, "#B4E47C"], [0.6, "#7CCC68"], GRASS]);
 
 // Flat colour costs far less than a bitmap, so only a band of the sky is shaded.
-function sky({ width }, { hills: { y } }) {
+function sky({ width }, { mountains: { y }, hills }) {
   return [
-    rect(-10, -10, width + 20, y * 0.5 + 20, HIGH_SKY),
-    rect(-10, y * 0.5, width + 20, y * 0.5 + 20, LOW_SKY),
+    rect(-10, -10, width + 20, y * 0.66 + 20, HIGH_SKY),
+    rect(-10, y * 0.66, width + 20, hills.y - 20 - y * 0.66, LOW_SKY),
     rect(
       -10,
-      y * 0.34,
+      y * 0.52,
       width + 20,
       y * 0.28,
-      linear([HIGH_SKY, [0.2, "#76C9F4"], [0.8, "#B3E6F7"], LOW_SKY]),
+      linear([HIGH_SKY, [0.2, "#74C8F4"], [0.8, "#A0DEF7"], LOW_SKY]),
     ),
   ];
 }
 
 function mountain(height) {
-  const peak = `M-140 16V-20L-20 ${14 - height}Q0 ${-8 - height} 20 ${14 - height}L140-20V16Z`;
+  const peak = `M-150 8L-24 ${14 - height}Q0 ${-8 - height} 24 ${14 - height}L150 8Z`;
   return part(
     marked(
-      path(peak, linear(["#62B4CC", "#B4E6E2"])),
+      path(peak, linear(["#7C80DC", "#A8B4F2"])),
       group(
-        { y: -height },
+        { y: -height, scaleY: 0.62 },
         path("M-70 52Q-44 78-28 54Q-12 84 6 58Q26 82 40 54L70 62V0H-70Z", "#FFFFFF"),
       ),
       path(
-        `M4 ${-height}Q30 ${-height * 0.6} 16 ${-height * 0.45}T50 16H140V${-height}Z`,
-        "#3A86B026",
+        `M4 ${-height}Q30 ${-height * 0.6} 16 ${-height * 0.45}T50 16H150V${-height}Z`,
+        "#4A48B026",
       ),
     ),
   );
 }
 
-function cottage(x, y) {
-  return group(
-    { x, y },
-    rect(-14, -18, 28, 20, "#FFF8EA"),
-    soft("M-17-18L0-32L17-18Z", "#E87878", 3),
-    rect(-4, -10, 8, 12, "#8C9BD8", { radius: 3 }),
-  );
-}
-
-function hill(height, colours, furrow) {
-  const dome = path(
-    `M-210 8C-130 ${-height * 0.3}-90 ${-height} 0 ${-height}S130 ${-height * 0.3} 210 8Z`,
-    linear(colours),
-  );
-  return marked(
-    dome,
-    repeat(7, (index) =>
-      line(
-        `M${index * 22 - 56} ${-height - 4}Q${index * 44 - 120} ${-height * 0.6} ${index * 54 - 170} 12`,
-        furrow,
-        8,
-      ),
-    ),
-  );
-}
-
-function tree(colours) {
+function fence() {
   return part(
-    path("M-7 2L-4-40H4L7 2Z", "#9A6A50"),
-    billow(0, -62, 30, 30, 8, volume(...colours)),
-    billow(30, -6, 15, 7, 6, volume("#8FD890", "#4FAE78")),
+    ellipse(14, 1, 62, 5, "#2C8C6640"),
+    line("M-42-22H42M-42-10H42", "#EFDCC0", 4.5),
+    repeat(4, (index) => line(`M${index * 24 - 36}-2V-30`, linear(["#FFFFFF", "#F7E8D0"]), 7)),
+    billow(54, -13, 18, 9, 7, volume("#6CCB84", "#2C9466")),
   );
-}
-
-function firs() {
-  const fir = [
-    rect(-4, -14, 8, 16, "#8A5E4A"),
-    repeat(3, (tier) =>
-      soft(
-        `M${tier * 6 - 26} ${-16 - tier * 23}L0 ${-54 - tier * 21}L${26 - tier * 6} ${-16 - tier * 23}Z`,
-        linear(["#5CC49A", "#2E9078"]),
-        6,
-      ),
-    ),
-  ];
-  return part(group({ x: 32, scale: 0.7 }, fir), fir);
 }
 
 function sunflower(x, height, rotate) {
@@ -140,28 +103,28 @@ function track() {
 }
 
 export function countryArt(size, layout) {
-  const { hills } = layout;
+  const { train } = layout;
   return {
     sky: sky(size, layout),
     clouds: [cloud(), group({ y: 46, scale: 0.7 }, cloud())],
-    mountains: [mountain(215), mountain(160), mountain(190)],
-    hills: [
-      part(hill(104, ["#FFE488", "#F5C65C"], "#E8AE4459"), cottage(10, -100)),
-      part(hill(80, ["#B2E498", "#84CE88"], "#6CBC7A4D")),
-      part(hill(96, ["#FFD6DC", "#FBB4C4"], "#F590AC59")),
-      part(hill(76, ["#B2E498", "#84CE88"], "#6CBC7A4D"), cottage(-14, -72)),
-    ],
-    meadow: rect(-10, hills.y, size.width + 20, size.height - hills.y + 10, "#8ACF74"),
+    mountains: [mountain(136), mountain(104), mountain(122)],
+    meadow: group(
+      { y: train.y + 16, detail: 1 / 4 },
+      rect(-40, 0, size.width + 80, size.height - train.y - 24, MEADOW),
+    ),
     sun: part(
       circle(0, 0, 62, glow("#FFF8D6", 0.5), { opacity: 0.75 }),
       circle(0, 0, 38, volume("#FFF6B0", "#FFD04F")),
+      line("M-20-3Q-13-12-6-3M6-3Q13-12 20-3", "#A8642C", 3),
+      cheeks(22, 8, 9),
+      smile(0, 10, 20, "#A8642C"),
     ),
-    trees: [firs(), tree(["#FFD3E2", "#F58FB4"]), tree(["#9ADE8C", "#48AA72"])],
     track: [track()],
+    fences: [fence()],
     tufts: repeat(3, (index) =>
       group(
         { y: scatter(index) * 24 },
-        ellipse(10, 4, 42, 9, "#A2DC82"),
+        ellipse(10, 4, 42, 9, "#2C8C6633"),
         grassTuft("#4AA45E"),
         group({ x: 26, y: 4, scale: 0.55 }, flower("#FFFFFF")),
       ),

@@ -4,7 +4,7 @@ import { enter, perform, place } from "../../kit/place.js";
 import { distanceAt } from "./journey.js";
 import { CHIMNEY, DRIVING_WHEELS, PISTON, SMALL_WHEEL_RADIUS, WAGONS } from "./layout.js";
 
-const PUFFS = 5;
+const PUFFS = 4;
 const PUFF_SECONDS = 0.8;
 const PUFFS_A_RUN = 8;
 // Runs of plain steam, with one of hearts and one of stars between them.

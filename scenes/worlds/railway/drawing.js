@@ -3,9 +3,13 @@ import { mix, wrap } from "../../kit/motion.js";
 import { animate, enter, perform, place } from "../../kit/place.js";
 import { drawTrain, inView } from "./drawTrain.js";
 import { BRIDGE_AT, LAP_LENGTH, STATION_AT } from "./journey.js";
-import { TRACK_LENGTH } from "./layout.js";
+import { HILL_LENGTH, TRACK_LENGTH } from "./layout.js";
 
-const DEEP_VERGE = 90;
+const DEEP_VERGE = 130;
+
+function placeAll(canvas, parts, x) {
+  for (let i = 0; i < parts.length; i++) place(canvas, parts[i], x);
+}
 
 /** An endless row of `parts`, `spacing` apart and `reach` wide either side, slid left by `slide`. */
 function drawRow(canvas, width, parts, y, scale, slide, spacing, reach) {
@@ -18,27 +22,27 @@ function drawRow(canvas, width, parts, y, scale, slide, spacing, reach) {
 function drawDistance(canvas, world, art) {
   const { width, time, tiltX, tiltY, parallax } = world;
   const { sun, mountains, hills } = world.layout;
-  for (let i = 0; i < art.sky.length; i++) place(canvas, art.sky[i]);
-  place(canvas, art.sun, sun.x, sun.y, sun.scale);
+  placeAll(canvas, art.sky, 0);
   drawRow(
     canvas,
     width,
     art.clouds,
-    hills.y * 0.15,
+    hills.y * 0.13,
     hills.scale,
     time * 2 - 170 - tiltX * 16,
     width * 0.7,
     60,
   );
+  place(canvas, art.sun, sun.x, sun.y, sun.scale);
   drawRow(
     canvas,
     width,
     art.mountains,
-    mountains.y + tiltY * 4,
+    mountains.y + tiltY * 3,
     mountains.scale,
     parallax * 0.06 - 50 - tiltX * 14,
-    278,
-    142,
+    264,
+    150,
   );
   perform(canvas, art.balloon, world.balloonist);
   drawRow(
@@ -47,12 +51,12 @@ function drawDistance(canvas, world, art) {
     art.hills,
     hills.y,
     hills.scale,
-    parallax * 0.22 - 40 - tiltX * 8,
-    335,
-    212,
+    parallax * 0.3 - 40 - tiltX * 8,
+    HILL_LENGTH,
+    HILL_LENGTH / 2,
   );
+  place(canvas, art.grass);
   place(canvas, art.meadow);
-  drawRow(canvas, width, art.trees, hills.y + 2, hills.scale, parallax * 0.45, width / 1.5, 56);
 }
 
 function drawLine(canvas, world, art) {
@@ -64,18 +68,18 @@ function drawLine(canvas, world, art) {
 
   enter(canvas, left, 0);
   if (vergeY > DEEP_VERGE) {
-    drawRow(canvas, span + 40, art.tufts, mix(30, vergeY, 0.15), 1, distance + left, 170, 54);
+    drawRow(canvas, span + 40, art.fences, 74, 1, distance + left + 130, 250, 80);
     drawRow(canvas, span + 40, art.tufts, mix(30, vergeY, 0.7), 1, distance + left + 90, 230, 54);
   }
-  if (inView(world, bridgeX, 245)) place(canvas, art.river, bridgeX - left);
+  if (inView(world, bridgeX, 265)) place(canvas, art.river, bridgeX - left);
   drawRow(canvas, span + 40, art.track, 0, 1, distance + left, TRACK_LENGTH, TRACK_LENGTH / 2);
   canvas.restore();
 
   if (inView(world, bridgeX, 245)) place(canvas, art.bridge, bridgeX);
   if (inView(world, stationX, 295)) {
-    place(canvas, art.station, stationX);
+    placeAll(canvas, art.station, stationX);
     animate(canvas, art.signal, world, stationX + 186);
-    place(canvas, art.platform, stationX);
+    placeAll(canvas, art.platform, stationX);
   }
 }
 

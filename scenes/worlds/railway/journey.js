@@ -35,11 +35,14 @@ export function paceAt(clock) {
   );
 }
 
-/** The part of the train in the middle of a view `span` across. A narrow view travels along it. */
+/**
+ * The part of the train in the middle of a view `span` across. A narrow view stays
+ * with the engine, but for one look along the wagons each lap.
+ */
 export function focusAt(clock, span) {
   const middle = (TRAIN_ENDS.front + TRAIN_ENDS.back) / 2;
   const slack = Math.max(0, TRAIN_ENDS.front - TRAIN_ENDS.back - span) / 2;
-  return middle + mix(slack, -slack, swell(clock, 4, 31, 13) + swell(clock, 44, 71, 13));
+  return middle + mix(slack, -slack, swell(clock, 51, 70, 9));
 }
 
 /** Sets where the rear crank pin and the piston's crosshead are after rolling `distance`. */

@@ -19,7 +19,6 @@ import {
 import { billow, scatter } from "../outlines.js";
 
 const TEAL = linear(["#4CC4BC", "#24909C"]);
-const PLASTER = linear(["#8FCFCB", "#B5E2D6"]);
 const ARCHES = [-124, 0, 124];
 
 function bridge(drop) {
@@ -39,14 +38,30 @@ function bridge(drop) {
   ];
 }
 
-function river(far, near, padY, padSize) {
-  const banks = path(
-    `M-70 ${far}C-90 ${far * 0.5}-180 ${far * 0.5}-186 20S-230 ${near * 0.7}-240 ${near}H240C230 ${near * 0.7} 192 70 186 20S60 ${far * 0.5} 30 ${far}Z`,
-    linear(["#A8E6F7", "#3FA8E8"]),
+function reeds(x, y, scale) {
+  return group(
+    { x, y, scale },
+    [-14, 2, 16].map((rotate) =>
+      group({ rotate }, line("M0 0V-52", "#2C8458", 3), line("M0-34V-46", "#9A5C3C", 7)),
+    ),
+    path("M0 2Q-22-8-26-32Q-8-22 0-6Q8-22 27-28Q22-6 0 2Z", "#2F9C64"),
+    ellipse(-14, 3, 13, 7, volume("#E4E4F2", "#9CA2C4")),
+  );
+}
+
+function river(near, padY, padSize) {
+  const shore = `M186 8C236 ${near * 0.4} 170 ${near * 0.62} 244 ${near}`;
+  const water = path(
+    `${shore}H-244C-170 ${near * 0.62}-236 ${near * 0.4}-186 8Z`,
+    linear(["#1F6CB8", [0.2, "#3C9CDC"], [0.45, "#7CD8F4"], [0.7, "#40B0EC"], "#2078D4"]),
   );
   return part(
+    mirrored(line(shore, "#F7E4B0", 16)),
     marked(
-      banks,
+      water,
+      [150, 124].map((reach) =>
+        ellipse(0, padY, reach * padSize, reach * padSize * 0.24, "#FFFFFF26"),
+      ),
       repeat(12, (index) =>
         line(
           `M${scatter(index) * 360 - 190} ${40 + scatter(index, 1) * (near - 40)}q8 4 16 0t16 0`,
@@ -55,6 +70,7 @@ function river(far, near, padY, padSize) {
         ),
       ),
     ),
+    mirrored(reeds(212, near * 0.78, padSize * 1.2)),
     group(
       { y: padY, scale: padSize },
       ellipse(0, -4, 104, 22, volume("#5CC47C", "#2C9466")),
@@ -67,28 +83,28 @@ function river(far, near, padY, padSize) {
   );
 }
 
+// The station and its platform come in pieces, so that their broad faces are cheap flat colour.
 function station() {
   const stripe = (index) =>
     path(`M${index * 40 - 260}-236h40v20a20 14 0 0 1-40 0Z`, index % 2 ? "#FFFBF0" : "#FF9C94");
-  return part(
-    rect(-236, -232, 472, 204, PLASTER),
-    rect(-236, -232, 472, 44, linear(["#2A7C8866", "#2A7C8800"])),
-    [-180, -90, 90, 180].map((x) => [
-      path(`M${x - 22}-96V-150a22 22 0 0 1 44 0V-96Z`, "#BFE6F7", {
-        stroke: "#FFFFFF",
-        strokeWidth: 5,
-      }),
-      line(`M${x}-170V-96m-22-40h44`, "#FFFFFF", 3),
-    ]),
-    path("M-28-30V-140a28 28 0 0 1 56 0V-30Z", "#3FA8AC"),
+  // The engine stops at the right-hand end, where a plain wall sets off its face.
+  const windows = [-180, -110].map((x) => [
+    path(`M${x - 22}-106V-150a22 22 0 0 1 44 0V-106Z`, "#BFE6F7", {
+      stroke: "#FFFFFF",
+      strokeWidth: 5,
+    }),
+    line(`M${x}-170V-106m-22-32h44`, "#FFFFFF", 3),
+  ]);
+  const roof = part(
+    rect(-236, -232, 472, 48, linear(["#1F6C7CCC", "#1F6C7C00"])),
     repeat(13, stripe),
     soft("M-258-238L-226-262H226L258-238Z", TEAL, 8),
-    soft("M-44-238V-272L0-294L44-272V-238Z", "#FFF6E2", 4),
-    line("M-54-268L0-296L54-268", "#F2565F", 9),
-    circle(0, -258, 19, "#FFFFFF", { stroke: "#F5B53D", strokeWidth: 4 }),
-    line("M0-270V-258L8-253", "#343A6B", 3),
-    rect(-290, -32, 580, 34, linear(["#E8D2BC", "#C4A490"]), { radius: 5 }),
+    soft("M-44-228V-260L0-280L44-260V-228Z", "#FFF6E2", 4),
+    line("M-54-256L0-282L54-256", "#F2565F", 9),
+    circle(0, -249, 18, "#FFFFFF", { stroke: "#F5B53D", strokeWidth: 4 }),
+    line("M0-260V-249L8-244", "#343A6B", 3),
   );
+  return [rect(-236, -232, 472, 233, "#42ACB0"), part(windows), roof];
 }
 
 function platform(depth) {
@@ -100,44 +116,41 @@ function platform(depth) {
     ),
     soft("M-20-22H20L15 0H-15Z", TEAL, 5),
   );
-  return part(
-    rect(-290, 24, 580, depth + 12, "#C49C88", { radius: 14 }),
-    marked(
-      rect(-290, 20, 580, depth, linear(["#FBE9D2", "#EFCFB2"]), { radius: 14 }),
-      repeat(Math.round(depth / 10), (index) =>
-        rect(
-          scatter(index) * 540 - 290,
-          44 + scatter(index, 1) * (depth - 40),
-          42,
-          13,
-          "#D9AE9040",
-          { radius: 6 },
-        ),
-      ),
-      line("M-290 30H290", "#FFD04F", 6),
+  const paving = repeat(6, (index) =>
+    rect(
+      scatter(index) * 260 - 150,
+      10 + depth * (0.4 + scatter(index, 1) * 0.2),
+      42,
+      13,
+      "#D9AE9040",
+      { radius: 6 },
     ),
-    mirrored(tub),
   );
+  return [
+    rect(-290, 20, 580, depth + 16, "#D4A880", { radius: 14 }),
+    rect(-290, 27, 580, depth - 5, "#F7DFC4", { radius: 14 }),
+    part(paving, mirrored(tub)),
+  ];
 }
 
 /** Its arm lifts, and its lamp turns green, with the channel `clear`. */
 function signal() {
   return part(
-    line("M0-10V-240", "#FFFFFF", 8),
     joint(
       { at: [0, -232], clear: { rotate: -48 } },
       rect(-6, -240, 58, 16, "#F2565F", { radius: 5 }),
       rect(34, -240, 8, 16, "#FFFFFF"),
     ),
+    line("M0-4V-232", "#FFFFFF", 8),
     circle(0, -232, 9, "#FF7078", { stroke: "#343A6B", strokeWidth: 4 }),
     joint({ show: "clear" }, circle(0, -232, 7, "#6FE89A")),
   );
 }
 
-export function landmarkArt({ height }, { train, hills, verge }) {
+export function landmarkArt({ height }, { train, verge }) {
   const below = (y) => (y - train.y) / train.scale;
   return {
-    river: river(below(hills.y), below(height + 12), below(verge.y), verge.scale / train.scale),
+    river: river(below(height + 12), below(verge.y), verge.scale / train.scale),
     bridge: part(bridge(Math.max(66, below(verge.y) * 0.5))),
     station: station(),
     platform: platform(below(verge.y) - 4),

@@ -54,6 +54,10 @@ function giraffeFace() {
 function giraffe() {
   return joint(
     { sway: { rotate: 3, rate: 0.25 }, wave: { rotate: 8, rate: 0.5 }, cheer: { y: -8 } },
+    joint(
+      { at: [-6, -66], sway: { rotate: 12, rate: 0.9 } },
+      soft("M-6-68Q-24-78-44-70L-38-62L-42-54Q-22-62-6-63Z", "#E8454F", 3),
+    ),
     line("M-20-6Q-9-50-6-100", "#A85C34", 9),
     marked(
       path("M-28 20Q-10-30-6-112H22Q22-30 30 20Z", linear(["#FFDC70", "#F5B03A"], [0, 0], [1, 0])),
@@ -63,10 +67,6 @@ function giraffe() {
           rotate: y,
         }),
       ),
-    ),
-    joint(
-      { at: [-6, -66], sway: { rotate: 12, rate: 0.9 } },
-      soft("M-6-68Q-24-78-44-70L-38-62L-42-54Q-22-62-6-63Z", "#E8454F", 3),
     ),
     line("M-8-68Q8-60 22-66", "#F2565F", 11),
     head(9, -118, {}, giraffeFace()),

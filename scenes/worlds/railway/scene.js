@@ -9,6 +9,7 @@ import { fawn } from "../forest/animals/fawn.js";
 import { rabbit } from "../forest/animals/rabbit.js";
 import { countryArt } from "./country.js";
 import { createTravellers, stepTravellers } from "./habits.js";
+import { hillArt } from "./hills.js";
 import { DEPARTS, distanceAt, focusAt, LAP_SECONDS, paceAt, turnCrank } from "./journey.js";
 import { landmarkArt } from "./landmarks.js";
 import { layoutFor } from "./layout.js";
@@ -21,6 +22,7 @@ export function art(size) {
   const layout = layoutFor(size);
   return {
     ...countryArt(size, layout),
+    ...hillArt(size, layout),
     ...landmarkArt(size, layout),
     ...trainArt(),
     ...passengerArt(layout),

@@ -59,6 +59,7 @@ function boiler() {
     soft("M1-140Q4-158 12-158T23-140Z", BRASS, 4),
   );
   return [
+    bell,
     group(
       CHIMNEY,
       path(
@@ -68,7 +69,6 @@ function boiler() {
       rect(-27, -2, 54, 13, BRASS, { radius: 6.5 }),
     ),
     line("M-4-130V-148a16 14 0 0 1 32 0V-130", IRON, 3),
-    bell,
     marked(
       rect(-40, -134, 136, 76, RED, { radius: 22 }),
       line("M8-136V-56M42-136V-56", linear(["#FFEB8F", "#F0A02E"]), 6),
@@ -77,7 +77,7 @@ function boiler() {
     circle(99, -143, 22, glow("#FFF6B8")),
     rect(88, -151, 20, 20, BRASS, { radius: 7 }),
     circle(100, -142, 5.5, "#FFFFFF"),
-    circle(88, -96, 42, BRASS),
+    circle(87, -96, 44, volume("#5A68B8", IRON)),
     circle(89, -96, 36.5, volume("#FFFDF4", "#FFDFB8")),
     frontFace(90, -101, 0.92),
   ];

@@ -17,6 +17,7 @@ const TRANSFORMED = [
 const PLAIN = "scenes|rules|store";
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 120_000,
   projects: [
     {

@@ -11,7 +11,8 @@ const NEAREST_MIPMAP = 1;
 const MOST_STRETCH = 1.11;
 // Shrunk further than this without mipmaps, a bitmap would lose whole pixels and shimmer.
 const MOST_SHRINK = 2;
-const ROOM_TO_GROW = 1.35;
+const ROOM_TO_GROW = 1.25;
+const MOST_GROWTH = 4;
 // Past this, filling on the processor would drop frames, and the graphics chip does better.
 const MOST_PIXELS_EACH = 1_600_000;
 export const MOST_PIXELS_KEPT = 12_000_000;
@@ -78,10 +79,9 @@ function drop(bitmaps, bitmap, id) {
   bitmap.image.dispose();
 }
 
-/** What has grown tends to go on growing, as far as the size that its art describes. */
+/** What has grown, or arrives small, tends to go on growing to the size that its art describes. */
 function densityToGrowInto({ unscaledDensity }, density) {
-  if (density > unscaledDensity * MOST_STRETCH) return density * ROOM_TO_GROW;
-  return Math.min(unscaledDensity, density * MOST_SHRINK);
+  return Math.max(density, Math.min(unscaledDensity, density * MOST_GROWTH)) * ROOM_TO_GROW;
 }
 
 /** The sprite, sharp at `density` pixels a unit, or null where that would be too large. */
@@ -89,7 +89,9 @@ export function bitmapOf(bitmaps, sprite, density) {
   let bitmap = bitmaps.bySprite.get(sprite.id);
   if (bitmap === undefined || density > bitmap.density * MOST_STRETCH) {
     const outgrown = bitmap;
-    bitmap = makeBitmap(bitmaps, sprite, outgrown ? densityToGrowInto(bitmaps, density) : density);
+    const arrivesSmall = bitmaps.frame > 1 && density * MOST_SHRINK < bitmaps.unscaledDensity;
+    const growing = outgrown !== undefined || (arrivesSmall && sprite.detail === 1);
+    bitmap = makeBitmap(bitmaps, sprite, growing ? densityToGrowInto(bitmaps, density) : density);
     if (bitmap === null) return null;
     if (outgrown) drop(bitmaps, outgrown, sprite.id);
     bitmaps.bySprite.set(sprite.id, bitmap);

@@ -156,9 +156,9 @@ describe("the stage's bitmaps", () => {
     expect(onStage([NIGHT, TOY], ...unseen.map(showToy)).tally.fills).toBe(0);
   });
 
-  it("are filled three times for a sprite that grows from a fifth of its size and shrinks again", () => {
+  it("are filled twice for a sprite that grows from a fifth of its size and shrinks again", () => {
     const poses = repeat(21, (i) => ({ scale: 1 - Math.abs(i - 10) * 0.08 }));
-    expect(onStage([NIGHT, TOY], ...poses.map(showToy)).tally.fills).toBe(3);
+    expect(onStage([NIGHT, TOY], ...poses.map(showToy)).tally.fills).toBe(2);
   });
 
   it("stay within their budget, and are all let go with the scene", () => {

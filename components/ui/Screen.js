@@ -9,12 +9,6 @@ import useLayout, { SIDE_WIDTH } from "./useLayout.js";
 /** How far above the bottom edge a footer or the tab bar sits. */
 export const useBottomGap = () => Math.max(useSafeAreaInsets().bottom, spacing.md);
 
-// Rows of a hidden page measure nothing, and a list that believed it would load a hundred more.
-function ListCell({ onLayout, onFocusCapture, style, children }) {
-  const report = (event) => event.nativeEvent.layout.height > 0 && onLayout(event);
-  return <View onLayout={report} {...{ onFocusCapture, style, children }} />;
-}
-
 /**
  * A page: a fixed `header`, content that scrolls, and a `footer` that stays above the keyboard, or
  * beside the content on a phone that lies on its side. With `list` (FlatList's props), the children
@@ -49,12 +43,7 @@ export default function Screen({ header, footer, list, inTabs, readOnly, childre
       <View style={styles.main}>
         {header && <View style={[styles.header, narrowed]}>{header}</View>}
         {list ? (
-          <FlatList
-            {...scrolling}
-            {...list}
-            ListHeaderComponent={content}
-            CellRendererComponent={ListCell}
-          />
+          <FlatList {...scrolling} {...list} ListHeaderComponent={content} />
         ) : (
           <ScrollView {...scrolling}>{content}</ScrollView>
         )}

@@ -20,7 +20,8 @@ const PERIODS = [7, 30];
 
 const NO_ROWS = [];
 
-const keyExtractor = (entry) => entry.id ?? entry.localDate;
+// A row that has moved must be measured afresh, or the list loses its bearings and loads every row.
+const keyExtractor = (entry, index) => `${index}:${entry.id ?? entry.localDate}`;
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();

@@ -17,14 +17,18 @@ export default function useHold(onHold) {
   const insets = useSafeAreaInsets();
   const view = useRef(null);
   const timeout = useRef(null);
+  const holding = useRef(false);
   const [layout, setLayout] = useState(null);
   const [phase, setPhase] = useState("idle");
 
   function setHeld(held) {
+    if (!held && !holding.current) return;
+    holding.current = held;
     clearTimeout(timeout.current);
     setPhase(held ? "holding" : "hinting");
     timeout.current = setTimeout(
       () => {
+        holding.current = false;
         setPhase("idle");
         if (held) onHold();
       },
@@ -49,7 +53,7 @@ export default function useHold(onHold) {
     };
   }, [name, surface, register, screen, insets, layout]);
 
-  const letGo = () => phase === "holding" && setHeld(false);
+  const letGo = () => setHeld(false);
 
   const viewProps = {
     ref: view,

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import { tourFirstDay, tourSixWeeks } from "../../scripts/preview/tour.js";
 import { enlargeText, WINDOWS } from "../../scripts/preview/windows.js";

@@ -6,7 +6,7 @@ import sharp from "sharp";
 const GAP = 8;
 
 /** Writes equally sized PNGs ({ png, width, height }) as one picture, `columns` to a row. */
-export async function writeSheet(file, frames, columns) {
+export async function writeSheet(file, frames, columns, background = "#8A93A6") {
   const cellWidth = frames[0].width + GAP;
   const cellHeight = frames[0].height + GAP;
   const width = Math.min(columns, frames.length) * cellWidth + GAP;
@@ -17,7 +17,7 @@ export async function writeSheet(file, frames, columns) {
     top: GAP + Math.floor(index / columns) * cellHeight,
   }));
   await mkdir(dirname(file), { recursive: true });
-  await sharp({ create: { width, height, channels: 3, background: "#8A93A6" } })
+  await sharp({ create: { width, height, channels: 3, background } })
     .composite(layers)
     .toFile(file);
 }

@@ -2,8 +2,6 @@
 import { circle, ellipse, group, joint, line, linear, part, path } from "../kit/shapes.js";
 import { animalHead, pawColour } from "./crowd/heads.js";
 
-export { CROWD_KINDS } from "./crowd/heads.js";
-
 const JUMPERS = {
   bear: ["#FFDD75", "#F5B53D"],
   rabbit: ["#FF93AE", "#EB6289"],
@@ -31,7 +29,7 @@ function arm(kind, raisedBy) {
 }
 
 /**
- * One of CROWD_KINDS, about 90 wide and 105 high (the rabbit's ears reach 135), cut off flat at the
+ * An animal of heads.js, about 90 wide and 105 high (the rabbit's ears reach 135), cut off flat at the
  * origin. Besides an actor's own channels, `wave` waves one paw and `cheer` both; keep their sum
  * within 1.
  */

@@ -2,8 +2,8 @@
 // small letters -64, and tails 34.
 import { group, line } from "../kit/shapes.js";
 
-export const CAP_HEIGHT = 100;
-export const WEIGHT = 19;
+const CAP_HEIGHT = 100;
+const WEIGHT = 19;
 const GAP = 31;
 
 const BOWL = "M0-32a29 32 0 1 0 58 0a29 32 0 1 0-58 0";

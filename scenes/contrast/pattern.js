@@ -3,7 +3,7 @@
 import { mix, ramp } from "../kit/motion.js";
 import { paintPen, place } from "../kit/place.js";
 
-export const FIGURE_SECONDS = 15;
+const FIGURE_SECONDS = 15;
 const CHANGE_SECONDS = 6;
 const EVEN_ODD = 1;
 

@@ -13,7 +13,7 @@ export const TABLET = { width: 1180, height: 820 };
 export const STAGE = { ...runs, ...contacts, createSceneCanvas };
 
 /** What the player would hand a scene, with `options.inputs` laid over it. */
-export const inputsOf = (options) => ({ words, ...options.inputs });
+const inputsOf = (options) => ({ words, ...options.inputs });
 
 /**
  * Runs a scene's arithmetic alone. `events` collects what it emits. `stage` replaces the stage's

@@ -21,7 +21,6 @@ export const YELLOW = volume("#FFEC94", "#FFB92E");
 export const CORAL = volume("#FF939A", "#E9455F");
 export const PINK = volume("#FFC2D4", "#F7709C");
 export const MINT = volume("#8FEBC8", "#2DB58F");
-export const VIOLET = volume("#C9B0FF", "#8561E6");
 export const GREEN = volume("#8FDE76", "#2F9E58");
 export const RAINBOW = ["#FF6B81", "#FFA552", "#FFDF66", "#66D496", "#5AA9F7", "#A083F0"];
 

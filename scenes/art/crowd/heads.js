@@ -156,8 +156,6 @@ const FEATURES = {
   }),
 };
 
-export const CROWD_KINDS = Object.keys(FEATURES);
-
 /** A head that blinks, looks about, and reads `joy` and `mouth`. */
 export function animalHead(kind) {
   const coat = COATS[kind];

@@ -5,7 +5,7 @@ import { clamp, mix, ramp, swell, wobble } from "../../kit/motion.js";
 import { chance } from "../../kit/random.js";
 import { locate } from "./board.js";
 
-export const HOP_SECONDS = 5;
+const HOP_SECONDS = 5;
 const TAKE_OFF = 1.7;
 const LANDING = 4.2;
 const MARGIN = 66;

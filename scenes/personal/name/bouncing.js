@@ -1,10 +1,10 @@
 "worklet";
 import { DEGREES, ramp, TAU } from "../../kit/motion.js";
 
-export const HOP_SECONDS = 2.6;
+const HOP_SECONDS = 2.6;
 export const HOPS_AN_ACT = 5;
-export const ACTS = { ripple: 0, somersault: 1, seesaw: 2, arch: 3, stairs: 4 };
-export const ACT_COUNT = 5;
+const ACTS = { ripple: 0, somersault: 1, seesaw: 2, arch: 3, stairs: 4 };
+const ACT_COUNT = 5;
 // The share of a hop spent squashed on the mat.
 const LANDING = 0.16;
 

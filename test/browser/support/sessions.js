@@ -3,7 +3,7 @@ import { expect } from "./fixtures.js";
 const HOLD_MS = 1500;
 
 /** Stops the page's clock, so that time passes only as the test says. */
-export async function stopClock(page) {
+async function stopClock(page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 }
 

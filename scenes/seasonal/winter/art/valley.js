@@ -92,7 +92,7 @@ function village({ width }, { horizon }) {
       const size = scale * (0.72 + ((index * 7) % 3) * 0.1);
       return group(
         { x, y: y - (index % 2) * 7, scale: size },
-        group({ x: 44, y: -6, scale: 0.9 }, fir("#5C8C9C")),
+        group({ x: 44, y: -6, scale: 0.9 }, fir("#6AA5AC")),
         cottage(WALLS[index % WALLS.length]),
       );
     }),

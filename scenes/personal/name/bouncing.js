@@ -1,7 +1,7 @@
 "worklet";
 import { DEGREES, ramp, TAU } from "../../kit/motion.js";
 
-const HOP_SECONDS = 2.6;
+export const HOP_SECONDS = 2.6;
 export const HOPS_AN_ACT = 5;
 const ACTS = { ripple: 0, somersault: 1, seesaw: 2, arch: 3, stairs: 4 };
 const ACT_COUNT = 5;

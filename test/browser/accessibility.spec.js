@@ -23,7 +23,7 @@ for (const { text, axe, ...options } of SET_UPS) {
   test.describe(`${options.colorScheme}, ${options.viewport.width} wide, ${text}% text`, () => {
     test.use(options);
     for (const tour of [tourFirstDay, tourSixWeeks]) {
-      test(`${tour.name} finds nothing clipped, small or against WCAG`, async ({ page }) => {
+      test(`${tour.name} finds nothing clipped, small or against WCAG @sweep`, async ({ page }) => {
         test.slow();
         const faults = [];
         await enlargeText(page, text);

@@ -23,7 +23,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 for (const start of ["cold", "warm"]) {
-  test(`every link leads to its place from a ${start} start`, async ({ page, parent, phone }) => {
+  test(`every link leads to its place from a ${start} start @sweep`, async ({
+    page,
+    parent,
+    phone,
+  }) => {
     await onboarded({ page, parent });
     await parent.visit("History");
     await addSession(parent, "3 minutes");

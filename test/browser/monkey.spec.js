@@ -33,7 +33,7 @@ async function perform(gestures) {
   }
 }
 
-test("10,000 taps, swipes and palms, with turns and Back, never leave the player", async ({
+test("10,000 taps, swipes and palms, with turns and Back, never leave the player @sweep", async ({
   page,
   parent,
   phone,

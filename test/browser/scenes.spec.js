@@ -37,7 +37,7 @@ const hasColour = (rgb) =>
   rgb.some((green, at) => at % 3 === 1 && Math.abs(green - rgb[at + 1]) > 24);
 const isDrawn = (rgb) => new Set(rgb).size > 30;
 
-test("every scene opens by its link, and draws", async ({ page, parent, phone }) => {
+test("every scene opens by its link, and draws @sweep", async ({ page, parent, phone }) => {
   test.slow();
   for (const { id, title, category } of SCENES) {
     await parent.followLink(`scene/${id}`);

@@ -69,9 +69,9 @@ test("a scene that throws gives way to Bullseye, and the session goes on", async
   await expect.poll(async () => isDrawn(await glance(page))).toBe(true);
   await page.evaluate(() => {
     const { prototype } = globalThis.CanvasKit.Canvas;
-    const { rotate } = prototype;
-    prototype.rotate = () => {
-      prototype.rotate = rotate;
+    const { concat } = prototype;
+    prototype.concat = () => {
+      prototype.concat = concat;
       throw new Error("Out of memory");
     };
   });

@@ -3,10 +3,19 @@ import { picture } from "./pictures.js";
 
 const SETTLE_MS = 450;
 
+/** Runs in the page: no sheet is still on its way up. */
+function sheetHasRisen() {
+  const content = document.querySelector(
+    "[role=dialog] div[tabindex='0']:not([role])",
+  )?.parentElement;
+  return !content || content.getBoundingClientRect().bottom <= window.innerHeight + 1;
+}
+
 function guide(page, look) {
   const parent = parentAt(page);
   const stop = async (name) => {
     await page.waitForTimeout(SETTLE_MS);
+    await page.waitForFunction(sheetHasRisen);
     await look(name);
   };
   const open = async (button, name) => {

@@ -5,7 +5,6 @@ import { paintPen, place } from "../kit/place.js";
 
 const FIGURE_SECONDS = 15;
 const CHANGE_SECONDS = 6;
-const EVEN_ODD = 1;
 
 export function createRound() {
   return { from: 0, to: 1, blend: 0, age: 0 };
@@ -46,7 +45,6 @@ export function createLoops(count, points) {
 /** Prints what is on the pen. Where two outlines overlap, the paper shows again. */
 export function printPen(canvas, press) {
   place(canvas, press.paper);
-  press.pen.setFillType(EVEN_ODD);
   paintPen(canvas, press.pen, press.ink);
 }
 

@@ -7,6 +7,7 @@ export const JOINT = 2;
 export const CLOSE = 3;
 
 const AT_REST = { time: 0 };
+const EVEN_ODD = 1;
 
 /** Saves the canvas and moves its origin. Balance it with `canvas.restore()`. */
 export function enter(canvas, x, y, scaleX = 1, scaleY = 1, rotation = 0) {
@@ -112,11 +113,17 @@ export function perform(canvas, part, actor) {
   canvas.restore();
 }
 
+/** Only for an empty pen: CanvasKit answers this call with a copy of the pen, and never frees it. */
+export function readyPen(pen) {
+  return pen.setFillType(EVEN_ODD);
+}
+
 /** Paints what was traced on a pen this frame, and clears the pen. */
 export function paintPen(canvas, pen, brush) {
   const traced = pen.detach();
   canvas.drawPath(traced, brush);
   traced.dispose();
+  readyPen(pen);
 }
 
 /** Fills `outline`, or else the current clip, with a shader. `uniforms` is a flat array of numbers. */

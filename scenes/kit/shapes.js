@@ -99,7 +99,7 @@ export function brush(fill, options) {
   return { kind: "brush", fill, ...options };
 }
 
-/** A reusable Skia path builder, to trace on and hand to `paintPen`. */
+/** A reusable Skia path builder, to trace on and hand to `paintPen`. Overlaps cancel out. */
 export function pen() {
   return { kind: "pen" };
 }

@@ -1,4 +1,4 @@
-import { CLOSE, GROUP, JOINT, SPRITE } from "../kit/place.js";
+import { CLOSE, GROUP, JOINT, readyPen, SPRITE } from "../kit/place.js";
 import { boundsOf } from "./bounds.js";
 import { createShapePainter, transformOf } from "./shapePainter.js";
 
@@ -95,7 +95,7 @@ export function recordArt(Skia, description) {
   const compilers = {
     brush: (node) => own(painter.makeBrush(node)),
     outline: (node) => own(painter.makeOutline(node.shape)),
-    pen: () => own(Skia.PathBuilder.Make()),
+    pen: () => own(readyPen(Skia.PathBuilder.Make())),
     shader: compileShader,
   };
 

@@ -116,6 +116,14 @@ export function createSceneCanvas(Skia, pixelRatio) {
       target.drawPath(outline, paint);
       target.restore();
     },
+    /** `ends` is a flat list, with four numbers for each line. Far cheaper than a stroked path. */
+    drawLines(ends, paint) {
+      enterTarget();
+      for (let i = 0; i < ends.length; i += 4) {
+        target.drawLine(ends[i], ends[i + 1], ends[i + 2], ends[i + 3], paint);
+      }
+      target.restore();
+    },
     drawPaint(paint) {
       enterTarget();
       target.drawPaint(paint);

@@ -59,8 +59,6 @@ export function createShapePainter(Skia) {
     const paint = Skia.Paint();
     paint.setAntiAlias(true);
     paint.setStyle(style);
-    paint.setStrokeCap(ROUND);
-    paint.setStrokeJoin(ROUND);
     return paint;
   }
 
@@ -79,6 +77,8 @@ export function createShapePainter(Skia) {
 
   const fillPaint = keep(makePaint(FILL));
   const strokePaint = keep(makePaint(STROKE));
+  strokePaint.setStrokeCap(ROUND);
+  strokePaint.setStrokeJoin(ROUND);
 
   function trace(canvas, shape, paint) {
     if (shape.kind === "oval") canvas.drawOval(shape.box, paint);

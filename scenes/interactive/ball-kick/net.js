@@ -1,7 +1,7 @@
 "worklet";
 // The back of the net, which stretches around a ball and shivers back.
 import { mix, wobble } from "../../kit/motion.js";
-import { paintPen, place } from "../../kit/place.js";
+import { place } from "../../kit/place.js";
 import { ballScreenY } from "./layout.js";
 
 export const NET_COLUMNS = 13;
@@ -13,7 +13,7 @@ export function createNet(layout) {
   const half = layout.goalHalf - 24;
   const left = layout.centre - half;
   const right = layout.centre + half;
-  const strike = { x: 0, y: 0, age: BULGE_SECONDS };
+  const strike = { x: 0, y: 0, age: BULGE_SECONDS, ends: [] };
   return Object.assign({ left, right, top: layout.crossbar + 16, bottom: layout.grassTop }, strike);
 }
 
@@ -27,7 +27,8 @@ export function bulgeOf(net) {
   return net.age < BULGE_SECONDS ? 1.6 * wobble(net.age, 1.3, 2.8) : 0;
 }
 
-function traceKnot(pen, net, bulge, column, row, starts) {
+/** Writes a knot's x and y at `index` of the list that `drawLines` takes. */
+function tie(net, bulge, column, row, index) {
   let x = mix(net.left, net.right, column / NET_COLUMNS);
   let y = mix(net.top, net.bottom, row / NET_ROWS);
   if (column % NET_COLUMNS !== 0 && row % NET_ROWS !== 0) {
@@ -37,8 +38,9 @@ function traceKnot(pen, net, bulge, column, row, starts) {
     x += dx * swelling * Math.sqrt(Math.sin((column / NET_COLUMNS) * Math.PI));
     y += (dy * 0.8 - 10) * swelling * Math.sin((row / NET_ROWS) * Math.PI);
   }
-  if (starts) pen.moveTo(x, y);
-  else pen.lineTo(x, y);
+  net.ends[index] = x;
+  net.ends[index + 1] = y;
+  return index + 2;
 }
 
 export function drawNet(canvas, net, art) {
@@ -48,14 +50,18 @@ export function drawNet(canvas, net, art) {
     return;
   }
   place(canvas, art.netPocket, net.x, net.y - 6, 1, 0, Math.max(0, bulge));
-  for (let column = 1; column < NET_COLUMNS; column++) {
-    for (let row = 0; row <= NET_ROWS; row++)
-      traceKnot(art.pen, net, bulge, column, row, row === 0);
-  }
-  for (let row = 1; row < NET_ROWS; row++) {
-    for (let column = 0; column <= NET_COLUMNS; column++) {
-      traceKnot(art.pen, net, bulge, column, row, column === 0);
+  let index = 0;
+  for (let column = 0; column < NET_COLUMNS; column++) {
+    for (let row = 0; row < NET_ROWS; row++) {
+      if (column > 0) {
+        index = tie(net, bulge, column, row, index);
+        index = tie(net, bulge, column, row + 1, index);
+      }
+      if (row > 0) {
+        index = tie(net, bulge, column, row, index);
+        index = tie(net, bulge, column + 1, row, index);
+      }
     }
   }
-  paintPen(canvas, art.pen, art.cord);
+  canvas.drawLines(net.ends, art.cord);
 }

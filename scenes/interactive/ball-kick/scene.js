@@ -1,5 +1,4 @@
 import { crowdAnimal } from "../../art/crowd.js";
-import { pen } from "../../kit/shapes.js";
 import { balls } from "./art/balls.js";
 import { goal } from "./art/goal.js";
 import { keeper } from "./art/keeper.js";
@@ -22,6 +21,5 @@ export function art(size) {
     fans: Object.fromEntries(seats.map(({ kind }) => [kind, crowdAnimal(kind)])),
     keeper: keeper(),
     balls: balls(),
-    pen: pen(),
   };
 }

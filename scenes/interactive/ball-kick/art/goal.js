@@ -92,12 +92,11 @@ function goalFrame(layout) {
 
 export function goal(layout) {
   const { left, right, top, bottom } = createNet(layout);
-  const mesh =
-    cords(NET_COLUMNS, (t) => `M${mix(left, right, t)} ${top}V${bottom}`) +
-    cords(NET_ROWS, (t) => `M${left} ${mix(top, bottom, t)}H${right}`);
+  const down = cords(NET_COLUMNS, (t) => `M${mix(left, right, t)} ${top}V${bottom}`);
+  const across = cords(NET_ROWS, (t) => `M${left} ${mix(top, bottom, t)}H${right}`);
   return {
     goalFrame: goalFrame(layout),
-    stillNet: line(mesh, CORD, CORD_WIDTH),
+    stillNet: part(line(down, CORD, CORD_WIDTH), line(across, CORD, CORD_WIDTH)),
     cord: brush(CORD, { strokeWidth: CORD_WIDTH }),
     netPocket: part(circle(0, 0, 66, glow("#FFFFFF", 0.45), { opacity: 0.35 })),
   };

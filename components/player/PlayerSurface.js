@@ -1,5 +1,5 @@
 import { useMemo, useRef } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
@@ -7,11 +7,11 @@ import { createSenses } from "../../scenes/stage/run.js";
 import { OVER_SCENE } from "../../theme/index.js";
 import SceneView from "./SceneView.js";
 import usePlayerTouches, { HoldContext } from "./usePlayerTouches.js";
+import useScreenSize from "./useScreenSize.js";
 
 /** The whole glass: the scene, and over it the controls given as children. */
 export default function PlayerSurface({ scene, playing, children }) {
-  const { width, height } = useWindowDimensions();
-  const screen = useMemo(() => ({ width, height }), [width, height]);
+  const screen = useScreenSize();
   const surface = useRef(null);
   const senses = useSharedValue(createSenses);
   const { gesture, register } = usePlayerTouches(senses);

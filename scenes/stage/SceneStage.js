@@ -1,13 +1,11 @@
 import { Canvas, createPicture, Picture, Skia } from "@shopify/react-native-skia";
 import { memo, useCallback, useEffect, useRef } from "react";
-import { PixelRatio, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useFrameCallback, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 
-import { loadScene } from "../loadScene.js";
 import { createProjector, disposeProjector, loadProjector, project } from "./projector.js";
-import { recordArt } from "./recordArt.js";
-import { sceneSize } from "./run.js";
+import { callScene } from "./wings.js";
 
 const BLANK = createPicture(() => {});
 
@@ -19,10 +17,10 @@ const BLANK = createPicture(() => {});
 function SceneStage({ sceneId, screen, inputs, playing, senses, world, onEvent, onError }) {
   const picture = useSharedValue(BLANK);
   const projector = useSharedValue(null);
-  const recordings = useRef([]);
+  const preparations = useRef([]);
 
   // Art is let go only once the UI thread has said that it is finished with it.
-  const releaseOldest = useCallback(() => recordings.current.shift()?.dispose(), []);
+  const releaseOldest = useCallback(() => preparations.current.shift()?.dispose(), []);
 
   useEffect(() => {
     scheduleOnUI(() => projector.set(createProjector(Skia)));
@@ -36,13 +34,9 @@ function SceneStage({ sceneId, screen, inputs, playing, senses, world, onEvent, 
   useEffect(() => {
     let showing;
     try {
-      const { art, create, step, draw } = loadScene(sceneId);
-      const recording = recordArt(Skia, art(sceneSize(screen), inputs));
-      const seed = Math.floor(Math.random() * 2 ** 31);
-      recordings.current.push(recording);
-      const scene = { create, step, draw };
-      const pixelRatio = PixelRatio.get();
-      showing = { id: sceneId, scene, art: recording.art, screen, pixelRatio, seed, inputs };
+      const preparation = callScene(sceneId, screen, inputs);
+      preparations.current.push(preparation);
+      showing = preparation.finish();
     } catch {
       onError();
       return;

@@ -17,11 +17,6 @@ const MOST_GROWTH = 4;
 const MOST_PIXELS_EACH = 1_600_000;
 export const MOST_PIXELS_KEPT = 12_000_000;
 
-export function createBitmaps(Skia) {
-  const recorder = Skia.PictureRecorder();
-  return { Skia, recorder, bySprite: new Map(), pixels: 0, frame: 0, unscaledDensity: 1 };
-}
-
 // The calls that take a source rectangle would ignore `mipmap`.
 function paintBitmap(canvas, { image, left, top }, mipmap, paint) {
   canvas.drawImageOptions(image, left, top, LINEAR, mipmap, paint);
@@ -34,6 +29,17 @@ export function drawBitmap(canvas, bitmap, density, paint) {
   else canvas.drawPicture(bitmap.stamp);
 }
 
+function formatOf(width, height) {
+  return { width, height, alphaType: PREMULTIPLIED, colorType: RGBA_8888 };
+}
+
+export function imageOf(Skia, pixels, width, height) {
+  const bytes = Skia.Data.fromBytes(pixels);
+  const image = Skia.Image.MakeImage(formatOf(width, height), bytes, width * 4);
+  bytes.dispose();
+  return image;
+}
+
 function fill(Skia, picture, density, left, top, width, height) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
@@ -41,16 +47,12 @@ function fill(Skia, picture, density, left, top, width, height) {
   canvas.scale(density, density);
   canvas.drawPicture(picture);
   // A surface's own snapshot need not be premultiplied, which would give shapes dark edges.
-  const format = { width, height, alphaType: PREMULTIPLIED, colorType: RGBA_8888 };
-  const bytes = Skia.Data.fromBytes(canvas.readPixels(0, 0, format));
-  const image = Skia.Image.MakeImage(format, bytes, width * 4);
-  bytes.dispose();
+  const image = imageOf(Skia, canvas.readPixels(0, 0, formatOf(width, height)), width, height);
   surface.dispose();
   return image;
 }
 
-function makeBitmap(bitmaps, sprite, density) {
-  const { Skia, recorder } = bitmaps;
+function makeBitmap(Skia, recorder, sprite, density) {
   const left = Math.floor(sprite.x * density) - 1;
   const top = Math.floor(sprite.y * density) - 1;
   const width = Math.ceil(sprite.width * density) + 3;
@@ -58,6 +60,7 @@ function makeBitmap(bitmaps, sprite, density) {
   if (!(width * height <= MOST_PIXELS_EACH)) return null;
 
   const bitmap = {
+    id: sprite.id,
     image: fill(Skia, sprite.picture, density, left, top, width, height),
     left,
     top,
@@ -72,49 +75,67 @@ function makeBitmap(bitmaps, sprite, density) {
   return bitmap;
 }
 
-function drop(bitmaps, bitmap, id) {
-  bitmaps.bySprite.delete(id);
-  bitmaps.pixels -= bitmap.pixels;
-  bitmap.stamp.dispose();
-  bitmap.image.dispose();
-}
-
 /** What has grown, or arrives small, tends to go on growing to the size that its art describes. */
-function densityToGrowInto({ unscaledDensity }, density) {
+function densityToGrowInto(unscaledDensity, density) {
   return Math.max(density, Math.min(unscaledDensity, density * MOST_GROWTH)) * ROOM_TO_GROW;
 }
 
-/** The sprite, sharp at `density` pixels a unit, or null where that would be too large. */
-export function bitmapOf(bitmaps, sprite, density) {
-  let bitmap = bitmaps.bySprite.get(sprite.id);
-  if (bitmap === undefined || density > bitmap.density * MOST_STRETCH) {
-    const outgrown = bitmap;
-    const arrivesSmall = bitmaps.frame > 1 && density * MOST_SHRINK < bitmaps.unscaledDensity;
-    const growing = outgrown !== undefined || (arrivesSmall && sprite.detail === 1);
-    bitmap = makeBitmap(bitmaps, sprite, growing ? densityToGrowInto(bitmaps, density) : density);
-    if (bitmap === null) return null;
-    if (outgrown) drop(bitmaps, outgrown, sprite.id);
-    bitmaps.bySprite.set(sprite.id, bitmap);
-    bitmaps.pixels += bitmap.pixels;
+/** The bitmaps of one recording of art. `inherited` is what another thread's has handed over. */
+export function createBitmaps(Skia, inherited) {
+  const recorder = Skia.PictureRecorder();
+  const bySprite = new Map();
+  let pixels = 0;
+  let frame = 0;
+  let unscaledDensity = 1;
+
+  function keep(bitmap) {
+    bySprite.set(bitmap.id, bitmap);
+    pixels += bitmap.pixels;
   }
-  bitmap.shownAt = bitmaps.frame;
-  return bitmap;
-}
 
-function dropShownBefore(bitmaps, frame) {
-  bitmaps.bySprite.forEach((bitmap, id) => {
-    if (bitmap.shownAt < frame) drop(bitmaps, bitmap, id);
-  });
-}
+  function drop(bitmap) {
+    bySprite.delete(bitmap.id);
+    pixels -= bitmap.pixels;
+    bitmap.stamp.dispose();
+    bitmap.image.dispose();
+  }
 
-/** Call before each frame. Over the budget, what the last frame did not show is let go. */
-export function ageBitmaps(bitmaps, unscaledDensity) {
-  if (bitmaps.pixels > MOST_PIXELS_KEPT) dropShownBefore(bitmaps, bitmaps.frame);
-  bitmaps.frame++;
-  bitmaps.unscaledDensity = unscaledDensity;
-}
+  inherited.forEach((bitmap) => keep(Object.assign({}, bitmap)));
 
-export function disposeBitmaps(bitmaps) {
-  dropShownBefore(bitmaps, Infinity);
-  bitmaps.recorder.dispose();
+  return {
+    /** The sprite, sharp at `density` pixels a unit, or null where that would be too large. */
+    of(sprite, density) {
+      let bitmap = bySprite.get(sprite.id);
+      if (bitmap === undefined || density > bitmap.density * MOST_STRETCH) {
+        const outgrown = bitmap;
+        const arrivesSmall = frame > 1 && density * MOST_SHRINK < unscaledDensity;
+        const growing = outgrown !== undefined || (arrivesSmall && sprite.detail === 1);
+        const filledAt = growing ? densityToGrowInto(unscaledDensity, density) : density;
+        bitmap = makeBitmap(Skia, recorder, sprite, filledAt);
+        if (bitmap === null) return null;
+        if (outgrown) drop(outgrown);
+        keep(bitmap);
+      }
+      bitmap.shownAt = frame;
+      return bitmap;
+    },
+    /** Call before each frame. Over the budget, what the last frame did not show is let go. */
+    age(densityAsDescribed) {
+      if (pixels > MOST_PIXELS_KEPT) {
+        bySprite.forEach((bitmap) => bitmap.shownAt < frame && drop(bitmap));
+      }
+      frame++;
+      unscaledDensity = densityAsDescribed;
+    },
+    handOver() {
+      const all = Array.from(bySprite.values());
+      bySprite.clear();
+      pixels = 0;
+      return all;
+    },
+    dispose() {
+      bySprite.forEach(drop);
+      recorder.dispose();
+    },
+  };
 }

@@ -1,5 +1,6 @@
 "worklet";
 // The part of the stage that lives on the UI thread: it turns the running scene into a picture a frame.
+import { createBitmaps } from "./bitmaps.js";
 import { advanceRun, drawRun, startRun } from "./run.js";
 import { createSceneCanvas } from "./sceneCanvas.js";
 
@@ -11,14 +12,15 @@ export function createProjector(Skia) {
   return { Skia, recorder, canvas: null, pictures: [], showing: null, run: null };
 }
 
-/** `showing` is { id, scene, art, screen, pixelRatio, seed, inputs }. */
+/** `showing` comes from preparation.js. */
 export function loadProjector(projector, showing) {
   const resumed = projector.run !== null && projector.showing.id === showing.id;
   const previous = resumed ? projector.run.world : undefined;
   projector.run = null;
   projector.showing = showing;
   projector.canvas?.dispose();
-  projector.canvas = createSceneCanvas(projector.Skia, showing.pixelRatio);
+  const bitmaps = createBitmaps(projector.Skia, showing.bitmaps);
+  projector.canvas = createSceneCanvas(projector.Skia, showing.pixelRatio, bitmaps);
   projector.run = startRun(showing.scene, showing.screen, showing.seed, showing.inputs, previous);
 }
 

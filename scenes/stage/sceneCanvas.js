@@ -1,5 +1,5 @@
 "worklet";
-import { ageBitmaps, bitmapOf, createBitmaps, disposeBitmaps, drawBitmap } from "./bitmaps.js";
+import { drawBitmap } from "./bitmaps.js";
 import {
   copyMatrix,
   createMatrix,
@@ -16,11 +16,10 @@ const LEAST_PIXELS = 0.1;
 
 /**
  * What a scene draws on. It keeps the transform itself, so that Skia hears only of what shows, and
- * each sprite can come from a bitmap of the right size. One serves one recording of art. `begin`
+ * each sprite can come from `bitmaps` at the right size. One serves one recording of art. `begin`
  * aims it at a frame's canvas, in the world's units, and is balanced by a `restore`.
  */
-export function createSceneCanvas(Skia, pixelRatio) {
-  const bitmaps = createBitmaps(Skia);
+export function createSceneCanvas(Skia, pixelRatio, bitmaps) {
   const veil = Skia.Paint();
   veil.setAntiAlias(false);
   const matrices = [createMatrix()];
@@ -77,7 +76,7 @@ export function createSceneCanvas(Skia, pixelRatio) {
   return {
     begin(canvas, world) {
       const { pointsPerUnit } = world;
-      ageBitmaps(bitmaps, pointsPerUnit * pixelRatio);
+      bitmaps.age(pointsPerUnit * pixelRatio);
       target = canvas;
       width = world.width * pointsPerUnit;
       height = world.height * pointsPerUnit;
@@ -138,7 +137,7 @@ export function createSceneCanvas(Skia, pixelRatio) {
       const fade = alpha < OPAQUE ? veiled(alpha) : null;
       const direct = sprite.plain && fade === null;
       const density = Math.max(across, down) * sprite.detail;
-      const bitmap = direct ? null : bitmapOf(bitmaps, sprite, density);
+      const bitmap = direct ? null : bitmaps.of(sprite, density);
       if (bitmap !== null) {
         enterTarget(1 / bitmap.density);
         drawBitmap(target, bitmap, density, fade);
@@ -151,7 +150,7 @@ export function createSceneCanvas(Skia, pixelRatio) {
       target.restore();
     },
     dispose() {
-      disposeBitmaps(bitmaps);
+      bitmaps.dispose();
       veil.dispose();
     },
   };

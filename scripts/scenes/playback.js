@@ -1,5 +1,6 @@
 // Plays a scene with no screen, for pictures, tests and the benchmark.
 import words from "../../locales/en/animalWords.js";
+import { createBitmaps } from "../../scenes/stage/bitmaps.js";
 import * as contacts from "../../scenes/stage/contacts.js";
 import { recordArt } from "../../scenes/stage/recordArt.js";
 import * as runs from "../../scenes/stage/run.js";
@@ -10,7 +11,7 @@ export const LANDSCAPE = { width: 844, height: 390 };
 export const TABLET = { width: 1180, height: 820 };
 
 /** The stage's functions that run on the UI thread. */
-export const STAGE = { ...runs, ...contacts, createSceneCanvas };
+export const STAGE = { ...runs, ...contacts, createBitmaps, createSceneCanvas };
 
 /** What the player would hand a scene, with `options.inputs` laid over it. */
 const inputsOf = (options) => ({ words, ...options.inputs });
@@ -61,7 +62,7 @@ export function createPlayback(Skia, scene, options = {}) {
   const art = copyArt(recorded.art);
   const surface = Skia.Surface.Make(width, height);
   const target = surface.getCanvas();
-  const canvas = stage.createSceneCanvas(Skia, scale);
+  const canvas = stage.createSceneCanvas(Skia, scale, stage.createBitmaps(Skia, []));
   target.scale(scale, scale);
 
   function capture(read) {

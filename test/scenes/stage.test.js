@@ -207,7 +207,14 @@ describe("the projector, as serialised worklets", () => {
       const ui = toUi({ ...projectors });
       const { art, dispose } = recordArt(Skia, TOY);
       const projector = ui.createProjector(Skia);
-      const showing = { scene: { create, step, draw }, art, screen, pixelRatio: 1, seed: 1 };
+      const showing = {
+        scene: { create, step, draw },
+        art,
+        screen,
+        pixelRatio: 1,
+        seed: 1,
+        bitmaps: [],
+      };
       const load = (id, inputs) => ui.loadProjector(projector, toUi({ ...showing, id, inputs }));
       const nextFrame = () => ui.project(projector, createSenses(), 0.02, () => {});
 

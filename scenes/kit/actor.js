@@ -26,7 +26,7 @@ export function lookAt(actor, x, y) {
 /** Keeps a character alive: it breathes, blinks and looks about. */
 export function stepActor(actor, dt) {
   actor.time += dt;
-  actor.breath = wave(actor.time, 0.3, 0);
+  actor.breath = wave(actor.time, 0.3);
 
   actor.blinkIn -= dt;
   actor.blink = swell(-actor.blinkIn, 0, BLINK_SECONDS, BLINK_SECONDS / 2);

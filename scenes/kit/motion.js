@@ -17,6 +17,11 @@ export function wrap(value, low, high) {
   return value - Math.floor((value - low) / span) * span;
 }
 
+/** 0 until `from`, 1 after `to`, and an even climb between. */
+export function progress(value, from, to) {
+  return clamp((value - from) / (to - from), 0, 1);
+}
+
 /** 0 until `from`, 1 after `to`, and an eased climb between. */
 export function ramp(value, from, to) {
   const t = clamp((value - from) / (to - from), 0, 1);
@@ -26,6 +31,12 @@ export function ramp(value, from, to) {
 /** Climbs to 1 over `edge` after `from`, stays, and is back at 0 by `to`. */
 export function swell(value, from, to, edge) {
   return ramp(value, from, from + edge) * (1 - ramp(value, to - edge, to));
+}
+
+/** The height, from 0 to 1 and back, of something thrown at `from` that lands at `to`. */
+export function arc(value, from, to) {
+  const flown = progress(value, from, to);
+  return 4 * flown * (1 - flown);
 }
 
 /** Runs from 0 to 1, a little too far, and settles. */

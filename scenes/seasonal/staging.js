@@ -1,7 +1,7 @@
 "worklet";
-// How the seasonal scenes fit a screen, lean with it, and keep their timetables.
+// How the seasonal scenes fit a screen, lean with it, and stand their characters on the ground.
 import { createActor } from "../kit/actor.js";
-import { clamp, swell, wobble } from "../kit/motion.js";
+import { arc, progress, swell, wobble } from "../kit/motion.js";
 import { enter, perform, place } from "../kit/place.js";
 
 /** How far the nearest layer slides at full tilt. */
@@ -42,17 +42,11 @@ export function performOnGround(canvas, part, actor, shadow) {
   perform(canvas, part, actor);
 }
 
-/** 0 until `from` and 1 after `to`, climbing evenly. */
-export function progress(time, from, to) {
-  return clamp((time - from) / (to - from), 0, 1);
-}
-
 /** A jump that leaves the ground when `age` is 0: it crouches before, and settles after. */
 export function hop(actor, age, seconds, height) {
-  const flown = progress(age, 0, seconds);
-  actor.lift = 4 * flown * (1 - flown) * height * actor.scale;
+  actor.lift = arc(age, 0, seconds) * height * actor.scale;
   actor.squash =
     0.1 * swell(age, -0.6, 0.1, 0.3) -
-    0.05 * Math.sin(flown * Math.PI) +
+    0.05 * Math.sin(progress(age, 0, seconds) * Math.PI) +
     0.14 * wobble(age - seconds, 1.4, 3.5);
 }

@@ -1,14 +1,8 @@
 "worklet";
 // Habits are worked out from a looping clock, so that nobody drifts however long a session lasts.
-import { clamp, mix, ramp, swell } from "../kit/motion.js";
+import { arc, mix, progress, ramp, swell } from "../kit/motion.js";
 
 const TURN_SECONDS = 0.45;
-
-/** The height, from 0 to 1 and back, of something thrown at `from` that lands at `to`. */
-export function arc(clock, from, to) {
-  const along = clamp((clock - from) / (to - from), 0, 1);
-  return 4 * along * (1 - along);
-}
 
 /** Laughs with happy eyes between two times. */
 export function laugh(actor, clock, from, to) {
@@ -26,7 +20,7 @@ export function roam(actor, route, clock) {
   actor.walk = actor.air = actor.squash = 0;
   for (let i = 0; i < route.length; i++) {
     const { from, to, goal, hops } = route[i];
-    const along = clamp((clock - from) / (to - from), 0, 1);
+    const along = progress(clock, from, to);
     facing = mix(facing, Math.sign(goal - start), ramp(clock, from - TURN_SECONDS, from));
     if (hops) {
       const hop = (along * hops) % 1;

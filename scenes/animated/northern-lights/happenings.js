@@ -2,7 +2,7 @@
 // One round of the night's events, in seconds. It repeats, with the shooting star turned about and
 // a new picture in the stars.
 import { createActor, lookAt, stepActor } from "../../kit/actor.js";
-import { mix, ramp, swell, wave, wobble } from "../../kit/motion.js";
+import { arc, mix, ramp, swell, wave, wobble } from "../../kit/motion.js";
 
 const ROUND_SECONDS = 64;
 const HOP_SECONDS = 0.9;
@@ -24,8 +24,7 @@ export function createCast(layout, seed) {
 
 /** A crouch, a leap and a soft landing, `age` seconds after leaving the ground. */
 function hop(actor, age, height) {
-  const flight = age / HOP_SECONDS;
-  actor.lift = Math.max(4 * flight * (1 - flight), 0) * height * actor.scale;
+  actor.lift = arc(age, 0, HOP_SECONDS) * height * actor.scale;
   actor.squash =
     0.12 * swell(age, -0.7, 0.1, 0.35) -
     0.06 * swell(age, 0, HOP_SECONDS, 0.3) +

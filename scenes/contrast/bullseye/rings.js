@@ -29,7 +29,7 @@ function radiusOf(world, edge) {
 function turnOf({ round, time }, edge) {
   const mesh = trait(FIGURES, round, "mesh") * (edge < EDGES - 1 ? 1 : -1);
   const twist = trait(FIGURES, round, "twist") * edge;
-  return (trait(FIGURES, round, "rock") + twist + mesh) * wave(time, 0.05, 0);
+  return (trait(FIGURES, round, "rock") + twist + mesh) * wave(time, 0.05);
 }
 
 export function shapeRings(world) {

@@ -21,7 +21,7 @@ export function step(world, dt) {
 
   // Half a turn behind the swirl, the rider is always where its ring is widest.
   rideRing(world, time / SWIRL_SECONDS + 0.5);
-  rider.rotation = wave(time, 0.35, 0) * 16;
+  rider.rotation = wave(time, 0.35) * 16;
   lookAt(rider, centre.x, centre.y);
   stepActor(rider, dt);
 
@@ -29,7 +29,7 @@ export function step(world, dt) {
   lookAt(centre, rider.x, rider.y);
   stepActor(centre, dt);
   laugh(centre, (time + 7) % 10);
-  centre.rotation = centre.lookX * 7 + centre.smile * wave(time, 0.6, 0) * 5;
+  centre.rotation = centre.lookX * 7 + centre.smile * wave(time, 0.6) * 5;
   centre.squash = centre.breath * 0.02;
 }
 

@@ -52,12 +52,12 @@ export function locate(point, world, u, v) {
 /** The board is black strips down and across: where two cross, the paper shows again. */
 export function shapeBoard(world) {
   const { bend, round, time, spot } = world;
-  const turn = trait(FIGURES, round, "turn") + wave(time, 0.06, 0) * 0.06;
+  const turn = trait(FIGURES, round, "turn") + wave(time, 0.06) * 0.06;
   bend.cos = Math.cos(turn) * bend.square;
   bend.sin = Math.sin(turn) * bend.square;
-  bend.dome = trait(FIGURES, round, "dome") * (world.calm ? 1 : 1 + wave(time, 0.12, 0) * 0.25);
+  bend.dome = trait(FIGURES, round, "dome") * (world.calm ? 1 : 1 + wave(time, 0.12) * 0.25);
   bend.flag = trait(FIGURES, round, "flag");
-  bend.whirl = trait(FIGURES, round, "whirl") * (1 + wave(time, 0.1, 0) * 0.2);
+  bend.whirl = trait(FIGURES, round, "whirl") * (1 + wave(time, 0.1) * 0.2);
   bend.fan = trait(FIGURES, round, "fan");
 
   for (let strip = 0; strip < STRIPS; strip++) {

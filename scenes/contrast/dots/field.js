@@ -15,7 +15,7 @@ export function arrangeDots(world) {
   const { round, time, width, height, head } = world;
   const cell = 70 + Math.max(width, height) * 0.19;
   const upright = height > width ? Math.PI / 2 : 0;
-  const turn = upright + trait(FORMATIONS, round, "rock") * wave(time, 0.04, 0);
+  const turn = upright + trait(FORMATIONS, round, "rock") * wave(time, 0.04);
   const cos = Math.cos(turn) * cell;
   const sin = Math.sin(turn) * cell;
   const swell = trait(FORMATIONS, round, "swell");

@@ -27,7 +27,7 @@ export function step(world, dt) {
   face.mouth += greeting * 0.85;
   face.x = world.width / 2 + world.tiltX * 14;
   face.y = world.height / 2 + world.tiltY * 10 + face.breath * 2.5;
-  face.rotation = wave(time, 0.09, 0) * 5 + world.tiltX * 6;
+  face.rotation = wave(time, 0.09) * 5 + world.tiltX * 6;
 }
 
 export function create(size, seed) {
@@ -41,7 +41,7 @@ function drawPage(canvas, world, leaf, offset) {
   const wide = width > height;
   enter(canvas, wide ? 0 : offset * width, wide ? offset * height : 0);
   place(canvas, leaf.paper);
-  const shift = wave(world.time, 0.07, 0) * 8 - (wide ? tiltX : tiltY) * 12;
+  const shift = wave(world.time, 0.07) * 8 - (wide ? tiltX : tiltY) * 12;
   place(canvas, leaf.backdrop, width / 2 + (wide ? shift : 0), height / 2 + (wide ? 0 : shift));
   place(canvas, leaf.body, width / 2 + tiltX * 8, height / 2 + tiltY * 8);
   perform(canvas, leaf.head, world.face);

@@ -1,6 +1,6 @@
 "worklet";
 import { stepActor } from "../../kit/actor.js";
-import { clamp, DEGREES, ramp, swell, wave, wobble } from "../../kit/motion.js";
+import { DEGREES, progress, ramp, swell, wave, wobble } from "../../kit/motion.js";
 import { laugh } from "../acting.js";
 import { groundAt } from "./layout.js";
 
@@ -26,13 +26,13 @@ export function stepLadybird(world, dt) {
   const moving = swell(age, 0, seconds, 1.4);
   const aloft = manner === FLY ? swell(age, 1, seconds - 0.4, 2.6) : 0;
   const stretching = manner === STRETCH ? swell(age, seconds * 0.4, seconds * 0.4 + 4.4, 1.4) : 0;
-  const skipping = manner === SKIP ? moving * wave(age, 0.35, 0) ** 2 : 0;
+  const skipping = manner === SKIP ? moving * wave(age, 0.35) ** 2 : 0;
 
-  const x = width / 2 - (way * span * Math.cos(clamp(age / seconds, 0, 1) * Math.PI)) / 2;
+  const x = width / 2 - (way * span * Math.cos(progress(age, 0, seconds) * Math.PI)) / 2;
   const slope = (groundAt(world, x + 1) - groundAt(world, x)) * DEGREES;
   ladybird.x = x;
   ladybird.y = groundAt(world, x);
-  ladybird.lift = aloft * (height * 0.09 + wave(age, 0.35, 0) * 8) + skipping * 34;
+  ladybird.lift = aloft * (height * 0.09 + wave(age, 0.35) * 8) + skipping * 34;
   // She turns to face the baby at each end, and while her wings are open.
   ladybird.open = manner === FLY ? swell(age, 0, seconds + 1, 1.4) : stretching;
   ladybird.rotation = slope * (1 - ramp(ladybird.open, 0, 0.4)) + aloft * way * 7;

@@ -50,9 +50,9 @@ export function shapeBands(world) {
   const zigzag = trait(FIGURES, round, "zigzag");
   const scallop = trait(FIGURES, round, "scallop");
   const beads = trait(FIGURES, round, "beads") * thickness;
-  bend.slope = trait(FIGURES, round, "slope") + wave(time, 0.08, 0) * 0.07 + world.tiltX * 0.14;
-  bend.arch = trait(FIGURES, round, "arch") * (1 + wave(time, 0.13, 0) * 0.2);
-  bend.fan = trait(FIGURES, round, "fan") * (1 + wave(time, 0.11, 0) * 0.15);
+  bend.slope = trait(FIGURES, round, "slope") + wave(time, 0.08) * 0.07 + world.tiltX * 0.14;
+  bend.arch = trait(FIGURES, round, "arch") * (1 + wave(time, 0.13) * 0.2);
+  bend.fan = trait(FIGURES, round, "fan") * (1 + wave(time, 0.11) * 0.15);
 
   // The points travel with the waves, so that a crest keeps its shape as it goes.
   const step = stepOf(world.width);

@@ -9,7 +9,7 @@ const BUBBLE_SECONDS = 4;
 
 /** A figure of eight on a wide screen and a slalom on a tall one, swum in gentle surges. */
 function swimTo(point, world, time) {
-  const angle = (time / LAP_SECONDS) * TAU + wave(time, 0.4, 0) * 0.012 - 0.05;
+  const angle = (time / LAP_SECONDS) * TAU + wave(time, 0.4) * 0.012 - 0.05;
   const wide = world.width > world.height;
   const x = Math.sin(wide ? angle : angle * 4) * (world.width / 2 - (wide ? 110 : 88));
   const y = Math.sin(wide ? angle * 2 : angle) * (world.height / 2 - (wide ? 115 : 175));

@@ -1,6 +1,6 @@
 "worklet";
 import { STRIDES } from "../../art/farm/strides.js";
-import { clamp, swell, wave, wobble, wrap } from "../../kit/motion.js";
+import { clamp, progress, swell, wave, wobble, wrap } from "../../kit/motion.js";
 import { HABITS } from "./habits.js";
 
 const CROUCH_SECONDS = 0.2;
@@ -28,8 +28,8 @@ export function pose(animal) {
   const { gait, trick } = HABITS[animal.kind];
   const age = animal.trickAge;
   const landsAt = trick.seconds - SETTLE_SECONDS;
-  const progress = clamp((age - CROUCH_SECONDS) / (landsAt - CROUCH_SECONDS), 0, 1);
-  const hop = Math.abs(Math.sin(progress * trick.hops * Math.PI)) * trick.lift;
+  const hopped = progress(age, CROUCH_SECONDS, landsAt) * trick.hops;
+  const hop = Math.abs(Math.sin(hopped * Math.PI)) * trick.lift;
   const bounce = bounceOf(animal);
   const turning = 1 - Math.abs(animal.turn);
 

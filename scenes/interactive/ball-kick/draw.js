@@ -1,5 +1,5 @@
 "worklet";
-import { mix, ramp, wave, wobble } from "../../kit/motion.js";
+import { mix, ramp, swell, wave, wobble } from "../../kit/motion.js";
 import { drawParticles } from "../../kit/particles.js";
 import { animate, enter, paintShader, perform, place, stretch } from "../../kit/place.js";
 import { DRAWN_RADIUS } from "./balls.js";
@@ -58,8 +58,7 @@ function drawStand(canvas, world, art) {
 
 function drawStars(canvas, world, art) {
   const { score, layout } = world;
-  const dance =
-    ramp(score.sinceParty, 0, 1) - ramp(score.sinceParty, PARTY_SECONDS - 1, PARTY_SECONDS);
+  const dance = swell(score.sinceParty, 0, PARTY_SECONDS, 1);
   for (let slot = 0; slot < score.stars.length; slot++) {
     const star = score.stars[slot];
     if (star.shown < 0.02) continue;

@@ -1,7 +1,7 @@
 "worklet";
 // The stickers and sparkles keep to a track round the edge, and leave the middle for the baby's face.
 import { createActor, stepActor } from "../../kit/actor.js";
-import { clamp, ramp, swell, wave, wrap } from "../../kit/motion.js";
+import { clamp, swell, wave, wrap } from "../../kit/motion.js";
 import { perform, place } from "../../kit/place.js";
 
 const STICKERS = 6;
@@ -82,7 +82,7 @@ function stepComet(world, index) {
   const age = (world.time % COMET_SECONDS) - 3 - index * 0.24;
   const along = flight * 0.3 + (flight % 2 === 0 ? -age : age) / 14;
   toTrack(sparkle, world, along, wave(age, 0.4) * 18 - 6);
-  sparkle.alpha = ramp(age, 0, 1) * (1 - ramp(age, 10, 11));
+  sparkle.alpha = swell(age, 0, 11, 1);
   sparkle.size = 1.4 * (1 - index / (TAIL + 2));
   sparkle.turn = age * 60;
 }

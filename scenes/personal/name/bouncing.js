@@ -1,5 +1,5 @@
 "worklet";
-import { DEGREES, ramp, TAU } from "../../kit/motion.js";
+import { arc, DEGREES, progress, ramp, TAU } from "../../kit/motion.js";
 
 export const HOP_SECONDS = 2.6;
 export const HOPS_AN_ACT = 5;
@@ -36,9 +36,9 @@ function bounce(world, index) {
   const hops = world.time / HOP_SECONDS + 0.6 - across * 0.3;
   const hop = Math.floor(hops) % HOPS_AN_ACT;
   const act = Math.floor(hops / HOPS_AN_ACT) % ACT_COUNT;
-  const flight = Math.max(0, ((hops % 1) - LANDING) / (1 - LANDING));
-  const air = 4 * flight * (1 - flight);
-  const squash = Math.sin(Math.min(1, (hops % 1) / LANDING) * Math.PI) * 0.16;
+  const flight = progress(hops % 1, LANDING, 1);
+  const air = arc(hops % 1, LANDING, 1);
+  const squash = Math.sin(progress(hops % 1, 0, LANDING) * Math.PI) * 0.16;
 
   let lift = air * strengthOf(act, hop, index, across) * world.headroom;
   lift -= squash * (place.height / 2 + 30);

@@ -1,8 +1,8 @@
 "worklet";
 // What happens when. Times are seconds into a round, which repeats.
 import { lookAt } from "../../kit/actor.js";
-import { mix, overshoot, ramp, swell, wave } from "../../kit/motion.js";
-import { hop, progress } from "../staging.js";
+import { mix, overshoot, progress, ramp, swell, wave } from "../../kit/motion.js";
+import { hop } from "../staging.js";
 
 const ROUND = 60;
 const PEEKABOO_EVERY = ROUND / 2;

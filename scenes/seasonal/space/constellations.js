@@ -1,8 +1,7 @@
 "worklet";
 // Stars that come out one by one and are joined into a picture.
-import { DEGREES, ramp, wave } from "../../kit/motion.js";
+import { DEGREES, progress, ramp, wave } from "../../kit/motion.js";
 import { enter, place, stretch } from "../../kit/place.js";
-import { progress } from "../staging.js";
 import { ROUND } from "./story.js";
 
 const FIGURES = [

@@ -1,9 +1,8 @@
 "worklet";
 // What happens when. Times are seconds into a round, which repeats.
 import { lookAt } from "../../kit/actor.js";
-import { DEGREES, mix, overshoot, ramp, swell, wave } from "../../kit/motion.js";
+import { DEGREES, mix, overshoot, progress, ramp, swell, wave } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
-import { progress } from "../staging.js";
 
 export const ROUND = 64;
 const HALF = ROUND / 2;

@@ -1,9 +1,9 @@
 "worklet";
 // What happens when. Times are seconds into a round, which repeats with other toys in the present.
 import { lookAt } from "../../kit/actor.js";
-import { mix, overshoot, ramp, swell, wave } from "../../kit/motion.js";
+import { mix, overshoot, progress, ramp, swell, wave } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
-import { hop, progress } from "../staging.js";
+import { hop } from "../staging.js";
 
 const ROUND = 64;
 const PRESENT_EVERY = ROUND / 2;

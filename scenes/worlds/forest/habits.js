@@ -1,8 +1,8 @@
 "worklet";
 import { stepActor } from "../../kit/actor.js";
-import { ramp, swell, TAU, wave, wobble } from "../../kit/motion.js";
+import { arc, ramp, swell, TAU, wave, wobble } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
-import { arc, laugh, roam } from "../routine.js";
+import { laugh, roam } from "../routine.js";
 
 const POUNCE = { from: 8, to: 9.6, goal: 0.8, hops: 1 };
 const LANDS_AT = 9.3;

@@ -1,8 +1,8 @@
 "worklet";
 import { stepActor } from "../../kit/actor.js";
-import { DEGREES, drift, mix, ramp, swell, TAU, wave, wobble } from "../../kit/motion.js";
+import { arc, DEGREES, drift, mix, ramp, swell, TAU, wave, wobble } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
-import { arc, laugh, roam } from "../routine.js";
+import { laugh, roam } from "../routine.js";
 
 const OFFSTAGE = 135;
 const DOLPHIN_SPEED = 72;

@@ -1,7 +1,7 @@
 "worklet";
 import { createActor, stepActor } from "../../kit/actor.js";
-import { drift, swell, wave, wobble, wrap } from "../../kit/motion.js";
-import { arc, laugh } from "../routine.js";
+import { arc, drift, swell, wave, wobble, wrap } from "../../kit/motion.js";
+import { laugh } from "../routine.js";
 import { ARRIVES, BRIDGE_AT, DEPARTS, LAP_LENGTH, STATION_AT } from "./journey.js";
 
 const SEATS = [

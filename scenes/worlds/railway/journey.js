@@ -1,6 +1,6 @@
 "worklet";
 // The timetable of one lap of the line.
-import { clamp, mix, ramp, swell } from "../../kit/motion.js";
+import { mix, progress, ramp, swell } from "../../kit/motion.js";
 import { DRIVING_WHEELS, PISTON, TRAIN_ENDS } from "./layout.js";
 
 export const LAP_SECONDS = 72;
@@ -15,7 +15,7 @@ export const BRIDGE_AT = 470;
 
 /** The area under an eased change of speed that began `seconds` ago. */
 function easedSeconds(seconds) {
-  const along = clamp(seconds / BRAKING_SECONDS, 0, 1);
+  const along = progress(seconds, 0, BRAKING_SECONDS);
   return (along ** 3 - along ** 4 / 2) * BRAKING_SECONDS + Math.max(0, seconds - BRAKING_SECONDS);
 }
 

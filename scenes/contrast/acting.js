@@ -7,10 +7,3 @@ export function laugh(actor, age) {
   actor.mouth = swell(age, 0.6, 3.5, 0.6);
   actor.joy = swell(age, 1.6, 2.9, 0.3);
 }
-
-/** A new world with everything in its place, since a frame may be drawn before the first step. */
-export function posed(own, size, step) {
-  const world = Object.assign({ time: 0, tiltX: 0, tiltY: 0, calm: false }, size, own);
-  step(world, 0);
-  return world;
-}

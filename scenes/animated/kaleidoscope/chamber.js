@@ -69,7 +69,6 @@ export function createChamber(seed) {
     const age = isString ? ((i + 0.73) * JEWELS) / STRINGS : JEWELS + STRINGS - i - 0.05;
     const piece = { isString, age, mirror: i % 2 };
     recut(chamber, piece, 0);
-    position(piece, 0, 0);
     chamber.pieces.push(piece);
   }
   return chamber;

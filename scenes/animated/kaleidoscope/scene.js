@@ -1,6 +1,7 @@
 import { clamp, DEGREES, wave } from "../../kit/motion.js";
 import { clipTo, enter, paintShader, place } from "../../kit/place.js";
 import { outline, path, shader } from "../../kit/shapes.js";
+import { posed } from "../../kit/world.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
 import {
   createChamber,
@@ -33,30 +34,24 @@ export function art() {
   return { rosette: shader(ROSETTE), wedge: outline(wedge), jewels: jewelArt() };
 }
 
-function aim(world, time, tiltX, tiltY) {
+export function step(world, dt) {
   "worklet";
+  const { time, tiltX, tiltY, uniforms } = world;
+  // Blooming outwards is a zoom, so calm glass only tumbles where it lies.
+  const bloom = world.calm ? 0 : dt;
   world.centreX = world.width / 2 + tiltX * 36;
   world.centreY = world.height / 2 + tiltY * 36;
   world.turn = (time * DEGREES_A_SECOND) % 360;
-  blendPalettes(world.uniforms, PALETTES, time / JEWEL_SECONDS / JEWELS_PER_PALETTE);
-  world.uniforms[POINTED] = 0.3 + 0.3 * wave(time, 1 / 23);
+  blendPalettes(uniforms, PALETTES, time / JEWEL_SECONDS / JEWELS_PER_PALETTE);
+  uniforms[POINTED] = 0.3 + 0.3 * wave(time, 1 / 23);
+  uniforms[GROWTH] = (uniforms[GROWTH] + bloom * 0.06) % 1;
+  stepChamber(world.chamber, time, bloom, clamp(tiltX + tiltY, -1, 1));
 }
 
 export function create(size, seed) {
   "worklet";
   const uniforms = new Array(POINTED + 1).fill(0);
-  const world = { width: size.width, height: size.height, chamber: createChamber(seed), uniforms };
-  aim(world, 0, 0, 0);
-  return world;
-}
-
-export function step(world, dt) {
-  "worklet";
-  // Blooming outwards is a zoom, so calm glass only tumbles where it lies.
-  const bloom = world.calm ? 0 : dt;
-  aim(world, world.time, world.tiltX, world.tiltY);
-  world.uniforms[GROWTH] = (world.uniforms[GROWTH] + bloom * 0.06) % 1;
-  stepChamber(world.chamber, world.time, bloom, clamp(world.tiltX + world.tiltY, -1, 1));
+  return posed({ chamber: createChamber(seed), uniforms }, size, step);
 }
 
 function isOnScreen(world, piece, degrees, flip) {

@@ -4,6 +4,7 @@ import { createActor, lookAt, stepActor } from "../../kit/actor.js";
 import { clamp, mix, swell, wave } from "../../kit/motion.js";
 import { clipTo, paintShader, perform, place } from "../../kit/place.js";
 import { rect, shader } from "../../kit/shapes.js";
+import { posed } from "../../kit/world.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
 import { lampArt } from "./lampArt.js";
 import { glassAt, layoutOf } from "./layout.js";
@@ -56,18 +57,14 @@ export function create(size, seed) {
   const lamp = layoutOf(size);
   const scale = lamp.tall ? 0.78 : clamp(0.45 + lamp.margin / 320, 0.5, 1);
   const seat = { x: size.width - 110 * scale - 2, y: size.height - 10, scale, facing: -1, act: 0 };
-  const world = {
-    time: 0,
-    tiltX: 0,
-    tiltY: 0,
+  const own = {
     lamp,
     blobs: createBlobs(seed),
     kitten: createActor(seed + BALLS, seat),
     uniforms: new Array(BOTTOM + 1).fill(0),
   };
-  world.uniforms[BOTTOM] = lamp.bottom;
-  step(world, 0);
-  return world;
+  own.uniforms[BOTTOM] = lamp.bottom;
+  return posed(own, size, step);
 }
 
 // Each time a speck rises it is the next kind: a bubble, a star, a heart, a glint.

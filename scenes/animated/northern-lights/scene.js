@@ -1,6 +1,7 @@
 import { swell, wave } from "../../kit/motion.js";
 import { clipTo, enter, perform, place } from "../../kit/place.js";
 import { outline, rect } from "../../kit/shapes.js";
+import { posed } from "../../kit/world.js";
 import { fox, narwhal, polarBear } from "./animals.js";
 import { createCast, stepHappenings } from "./happenings.js";
 import { landArt } from "./land.js";
@@ -34,13 +35,7 @@ export function create(size, seed) {
   "worklet";
   const layout = layoutOf(size);
   const uniforms = new Array(SKY_UNIFORMS).fill(0);
-  const world = Object.assign(
-    { time: 0, tiltX: 0, layout, uniforms },
-    size,
-    createCast(layout, seed),
-  );
-  step(world, 0);
-  return world;
+  return posed(Object.assign({ layout, uniforms }, createCast(layout, seed)), size, step);
 }
 
 function drawFarLand(canvas, world, art) {

@@ -2,6 +2,7 @@ import { heart, sparkle, star } from "../../art/scenery.js";
 import { drift } from "../../kit/motion.js";
 import { enter, paintShader } from "../../kit/place.js";
 import { circle, glow, shader, volume } from "../../kit/shapes.js";
+import { posed } from "../../kit/world.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
 import { FRIENDS } from "./friends.js";
 import { createTravellers, drawTravellers, stepTravellers } from "./travellers.js";
@@ -51,11 +52,8 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const world = Object.assign({ time: 0, tiltX: 0, tiltY: 0, travelled: 0 }, size);
-  world.uniforms = new Array(FLOW + 1).fill(0);
-  world.travellers = createTravellers(seed);
-  step(world, 0);
-  return world;
+  const uniforms = new Array(FLOW + 1).fill(0);
+  return posed({ travelled: 0, uniforms, travellers: createTravellers(seed) }, size, step);
 }
 
 export function draw(canvas, world, art) {

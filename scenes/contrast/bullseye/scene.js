@@ -1,7 +1,8 @@
 import { createActor, lookAt, stepActor } from "../../kit/actor.js";
 import { wave } from "../../kit/motion.js";
 import { perform } from "../../kit/place.js";
-import { laugh, posed } from "../acting.js";
+import { posed } from "../../kit/world.js";
+import { laugh } from "../acting.js";
 import { createLoops, createRound, printLoops, stepRound } from "../pattern.js";
 import { BLACK } from "../palette.js";
 import { press } from "../press.js";

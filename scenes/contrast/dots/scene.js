@@ -1,6 +1,6 @@
 import { createActor } from "../../kit/actor.js";
 import { animate, perform } from "../../kit/place.js";
-import { posed } from "../acting.js";
+import { posed } from "../../kit/world.js";
 import { BLACK } from "../palette.js";
 import { createRound, printPen, stepRound } from "../pattern.js";
 import { press } from "../press.js";

@@ -2,7 +2,8 @@
 import { createActor, stepActor } from "../../kit/actor.js";
 import { ramp, swell, wave } from "../../kit/motion.js";
 import { enter, perform, place } from "../../kit/place.js";
-import { laugh, posed } from "../acting.js";
+import { posed } from "../../kit/world.js";
+import { laugh } from "../acting.js";
 import { page, SITTERS } from "./pages.js";
 
 const PAGES = SITTERS.length;

@@ -1,6 +1,6 @@
 import { createActor } from "../../kit/actor.js";
 import { animate, enter, perform, place } from "../../kit/place.js";
-import { posed } from "../acting.js";
+import { posed } from "../../kit/world.js";
 import { garden } from "./garden.js";
 import { ladybird } from "./ladybird.js";
 import { stepLadybird } from "./walking.js";

@@ -1,6 +1,6 @@
 import { createActor } from "../../kit/actor.js";
 import { perform, place } from "../../kit/place.js";
-import { posed } from "../acting.js";
+import { posed } from "../../kit/world.js";
 import { createLoops, createRound, printLoops, stepRound } from "../pattern.js";
 import { press } from "../press.js";
 import { BANDS, FIGURES, pointsAlong, shapeBands } from "./bands.js";

@@ -1,5 +1,6 @@
 import { owl } from "../../art/farm/owl.js";
 import { createParticles, stepParticles } from "../../kit/particles.js";
+import { posed } from "../../kit/world.js";
 import { createCast } from "../spots.js";
 import { bear } from "./animals/bear.js";
 import { fawn } from "./animals/fawn.js";
@@ -26,22 +27,19 @@ export function art(size) {
   };
 }
 
-export function create(size, seed) {
-  "worklet";
-  const animals = ["bear", "fawn", "fox", "hedgehog", "owl", "rabbit", "squirrel"];
-  const world = {
-    time: 0,
-    width: size.width,
-    animals,
-    cast: createCast(animals, layoutFor(size), seed),
-    kickedLeaves: createParticles(9, seed),
-  };
-  stepAnimals(world, 0);
-  return world;
-}
-
 export function step(world, dt) {
   "worklet";
   stepAnimals(world, dt);
   stepParticles(world.kickedLeaves, dt);
+}
+
+export function create(size, seed) {
+  "worklet";
+  const animals = ["bear", "fawn", "fox", "hedgehog", "owl", "rabbit", "squirrel"];
+  const own = {
+    animals,
+    cast: createCast(animals, layoutFor(size), seed),
+    kickedLeaves: createParticles(9, seed),
+  };
+  return posed(own, size, step);
 }

@@ -1,6 +1,7 @@
 import { seahorse } from "../../art/sea/seahorse.js";
 import { turtle } from "../../art/sea/turtle.js";
 import { createParticles, stepParticles } from "../../kit/particles.js";
+import { posed } from "../../kit/world.js";
 import { createCast } from "../spots.js";
 import { clam } from "./animals/clam.js";
 import { clownfish } from "./animals/clownfish.js";
@@ -32,24 +33,21 @@ export function art(size) {
   };
 }
 
+export function step(world, dt) {
+  "worklet";
+  stepAnimals(world, dt);
+  stepParticles(world.splashes, dt);
+}
+
 export function create(size, seed) {
   "worklet";
   const layout = layoutFor(size);
   const animals = ["clam", "clownfish", "crab", "dolphin", "jellyfish", "visitor", "whale"];
-  const world = {
-    time: 0,
-    width: size.width,
+  const own = {
     layout,
     animals,
     cast: createCast(animals, layout, seed),
     splashes: createParticles(12, seed),
   };
-  stepAnimals(world, 0);
-  return world;
-}
-
-export function step(world, dt) {
-  "worklet";
-  stepAnimals(world, dt);
-  stepParticles(world.splashes, dt);
+  return posed(own, size, step);
 }

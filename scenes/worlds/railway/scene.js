@@ -4,6 +4,7 @@ import { horse } from "../../art/farm/horse.js";
 import { sheep } from "../../art/farm/sheep.js";
 import { swell } from "../../kit/motion.js";
 import { group } from "../../kit/shapes.js";
+import { posed } from "../../kit/world.js";
 import { bear } from "../forest/animals/bear.js";
 import { fawn } from "../forest/animals/fawn.js";
 import { rabbit } from "../forest/animals/rabbit.js";
@@ -55,16 +56,6 @@ export function create(size, seed) {
   "worklet";
   const layout = layoutFor(size);
   const span = size.width / layout.train.scale;
-  const journey = {
-    time: 0,
-    layout,
-    span,
-    distance: 0,
-    focus: focusAt(0, span),
-    parallax: 0,
-    gear: {},
-  };
-  const world = Object.assign(journey, createTravellers(seed, layout));
-  step(world, 0);
-  return world;
+  const journey = { layout, span, distance: 0, focus: focusAt(0, span), parallax: 0, gear: {} };
+  return posed(Object.assign(journey, createTravellers(seed, layout)), size, step);
 }

@@ -3,7 +3,9 @@ import { cheeks, eyes, openMouth, smile } from "../art/face.js";
 import { features } from "../art/farm/anatomy.js";
 import { chance, createRandom } from "../kit/random.js";
 import { circle, glow, group, joint, linear, path, rect, repeat } from "../kit/shapes.js";
-import { OVERHANG } from "./staging.js";
+
+/** How far scenery reaches past the screen, so that no tilt shows its edge. */
+export const OVERHANG = 28;
 
 /** A sky that stops at `bottom`, where the ground covers it, with its contents cut off to match. */
 export function skyDownTo(width, bottom, stops, ...contents) {

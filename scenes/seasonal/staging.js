@@ -6,8 +6,6 @@ import { enter, perform, place } from "../kit/place.js";
 
 /** How far the nearest layer slides at full tilt. */
 const LEAN = 18;
-/** How far scenery reaches past the screen, so that no tilt shows its edge. */
-export const OVERHANG = 28;
 
 const DRAWN_FOR = { tall: [390, 844], upright: [390, 540], tablet: [540, 390], wide: [844, 390] };
 const LONG_SCREEN = 670;

@@ -4,7 +4,7 @@
  * Where the lamp stands. Its glass is a tall teardrop on an upright screen and a wide bowl on a
  * screen on its side. `neck`, `belly` and `foot` are half its width at `top`, `bellyY` and `bottom`.
  */
-export function layoutOf({ width, height }) {
+export function layoutFor({ width, height }) {
   const upright = height > width;
   const tall = height > 600;
   const top = tall ? 74 : 36;

@@ -7,7 +7,7 @@ import { rect, shader } from "../../kit/shapes.js";
 import { posed } from "../../kit/world.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
 import { lampArt } from "./lampArt.js";
-import { glassAt, layoutOf } from "./layout.js";
+import { glassAt, layoutFor } from "./layout.js";
 import { roomArt } from "./room.js";
 import { BALLS, clearOfWax, createBlobs, FACES, FIRST_BALL, stepBlobs, writeBalls } from "./wax.js";
 import { WAX } from "./waxShader.js";
@@ -28,7 +28,7 @@ const GLITTER = 9;
 const GLITTER_SECONDS = 14;
 
 export function art(size) {
-  const lamp = layoutOf(size);
+  const lamp = layoutFor(size);
   return {
     ...lampArt(lamp),
     backing: rect(0, 0, size.width, size.height, "#2A1670"),
@@ -54,7 +54,7 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const lamp = layoutOf(size);
+  const lamp = layoutFor(size);
   const scale = lamp.tall ? 0.78 : clamp(0.45 + lamp.margin / 320, 0.5, 1);
   const seat = { x: size.width - 110 * scale - 2, y: size.height - 10, scale, facing: -1, act: 0 };
   const own = {

@@ -1,7 +1,7 @@
 "worklet";
 
 /** The lake lies between `horizon` and `shore`. Each animal's place is { x, y, scale }. */
-export function layoutOf({ width, height }) {
+export function layoutFor({ width, height }) {
   const spot = (across, up, scale) => ({ x: width * across, y: height - up, scale });
   if (height > 600) {
     return {

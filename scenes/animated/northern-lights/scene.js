@@ -5,7 +5,7 @@ import { posed } from "../../kit/world.js";
 import { fox, narwhal, polarBear } from "./animals.js";
 import { createCast, stepHappenings } from "./happenings.js";
 import { landArt } from "./land.js";
-import { layoutOf } from "./layout.js";
+import { layoutFor } from "./layout.js";
 import { drawSights, drawSky, SKY_UNIFORMS, stepSky } from "./sky.js";
 import { skyArt } from "./skyArt.js";
 
@@ -13,7 +13,7 @@ const PUFFS = 4;
 const FLAKES = 22;
 
 export function art(size) {
-  const layout = layoutOf(size);
+  const layout = layoutFor(size);
   return {
     ...skyArt(size, layout),
     ...landArt(size, layout),
@@ -33,7 +33,7 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const layout = layoutOf(size);
+  const layout = layoutFor(size);
   const uniforms = new Array(SKY_UNIFORMS).fill(0);
   return posed(Object.assign({ layout, uniforms }, createCast(layout, seed)), size, step);
 }

@@ -53,7 +53,7 @@ function wideGround(width, height) {
   return { tiers: [{ y: rail, seats }], rail, goalLine, goalHeight, goalHalf, ballScale };
 }
 
-export function layOut({ width, height }) {
+export function layoutFor({ width, height }) {
   const ground = height >= 520 ? tallGround(width, height) : wideGround(width, height);
   const crossbar = ground.goalLine - ground.goalHeight;
   return Object.assign(ground, {

@@ -5,13 +5,13 @@ import { keeper } from "./art/keeper.js";
 import { park } from "./art/park.js";
 import { party } from "./art/party.js";
 import { tiers } from "./art/pitch.js";
-import { layOut } from "./layout.js";
+import { layoutFor } from "./layout.js";
 
 export { draw } from "./draw.js";
 export { create, step } from "./world.js";
 
 export function art(size) {
-  const layout = layOut(size);
+  const layout = layoutFor(size);
   const seats = layout.tiers.flatMap((tier) => tier.seats);
   return {
     ...park(size, layout),

@@ -5,7 +5,7 @@ import { createRandom } from "../../kit/random.js";
 import { createBalls } from "./balls.js";
 import { createFans, stepFans } from "./fans.js";
 import { createKeeper, stepKeeper } from "./keeper.js";
-import { layOut } from "./layout.js";
+import { layoutFor } from "./layout.js";
 import { createNet } from "./net.js";
 import { TICK, tickBalls } from "./physics.js";
 import { createScore, stepScore } from "./score.js";
@@ -19,7 +19,7 @@ const SPIN_SHARE = 0.65;
 const ROUNDING = 1e-9;
 
 export function create(size, seed, inputs, previous) {
-  const layout = layOut(size);
+  const layout = layoutFor(size);
   const ripples = [];
   for (let i = 0; i < RIPPLES; i++) ripples.push({ x: 0, y: 0, at: -9 });
   return {

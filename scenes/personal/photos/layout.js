@@ -1,4 +1,3 @@
-"worklet";
 import { clamp } from "../../kit/motion.js";
 
 /** How far a frame reaches past its picture: at the sides and foot, and at the top, where its face is. */
@@ -14,11 +13,13 @@ const FEWEST_FRAMES = 6;
 
 /** Every photo has a frame of its own shape, and a few photos go round until each animal has had one. */
 export function frameCount(photoCount) {
+  "worklet";
   return photoCount === 0 ? FEWEST_FRAMES : photoCount * Math.ceil(FEWEST_FRAMES / photoCount);
 }
 
 /** `space` is the centre and the largest size of a picture; `floor` is where the wall ends. */
 export function roomLayout({ width, height }) {
+  "worklet";
   const upright = height > width;
   const wide = width > 680;
   const scale = upright ? clamp((height - 200) / 620, 0.56, 1.04) : wide ? 1 : 0.66;

@@ -1,8 +1,5 @@
-"worklet";
-import { spotsFor } from "../spots.js";
-
 // The squirrel's spot is also the top of its bough, and the owl's the sill of its hollow.
-const COMPOSITIONS = {
+export const COMPOSITIONS = {
   tall: {
     horizon: [0.56, 0.455],
     canopy: [0.5, 0.065, 1.1],
@@ -56,7 +53,3 @@ const COMPOSITIONS = {
     hedgehog: [0.15, 0.95, 0.68, 0.04],
   },
 };
-
-export function layoutFor(size) {
-  return spotsFor(size, COMPOSITIONS);
-}

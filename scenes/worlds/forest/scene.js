@@ -1,7 +1,7 @@
 import { owl } from "../../art/farm/owl.js";
 import { createParticles, stepParticles } from "../../kit/particles.js";
 import { posed } from "../../kit/world.js";
-import { createCast } from "../spots.js";
+import { createCast, spotsFor } from "../spots.js";
 import { bear } from "./animals/bear.js";
 import { fawn } from "./animals/fawn.js";
 import { fox } from "./animals/fox.js";
@@ -10,13 +10,13 @@ import { rabbit } from "./animals/rabbit.js";
 import { squirrel } from "./animals/squirrel.js";
 import { gladeArt } from "./glade.js";
 import { stepAnimals } from "./habits.js";
-import { layoutFor } from "./layout.js";
+import { COMPOSITIONS } from "./layout.js";
 
 export { drawForest as draw } from "./drawing.js";
 
 export function art(size) {
   return {
-    ...gladeArt(size, layoutFor(size)),
+    ...gladeArt(size, spotsFor(size, COMPOSITIONS)),
     bear: bear(),
     fawn: fawn(),
     fox: fox(),
@@ -38,7 +38,7 @@ export function create(size, seed) {
   const animals = ["bear", "fawn", "fox", "hedgehog", "owl", "rabbit", "squirrel"];
   const own = {
     animals,
-    cast: createCast(animals, layoutFor(size), seed),
+    cast: createCast(animals, spotsFor(size, COMPOSITIONS), seed),
     kickedLeaves: createParticles(9, seed),
   };
   return posed(own, size, step);

@@ -1,12 +1,9 @@
-"worklet";
-import { spotsFor } from "../spots.js";
-
 /** How far each layer reaches past the screen, so that tilting never shows its edge. */
 export const BLEED = 32;
 export const WAVELENGTH = 130;
 
 // `sea` is the waterline, `bed` the top of the sand and `visitor` the lane that passers-by swim in.
-const COMPOSITIONS = {
+export const COMPOSITIONS = {
   tall: {
     sea: [0.5, 0.33],
     sun: [0.84, 0.25, 1],
@@ -64,7 +61,3 @@ const COMPOSITIONS = {
     crab: [0.7, 0.98, 0.7, 0.08],
   },
 };
-
-export function layoutFor(size) {
-  return spotsFor(size, COMPOSITIONS);
-}

@@ -2,7 +2,7 @@ import { seahorse } from "../../art/sea/seahorse.js";
 import { turtle } from "../../art/sea/turtle.js";
 import { createParticles, stepParticles } from "../../kit/particles.js";
 import { posed } from "../../kit/world.js";
-import { createCast } from "../spots.js";
+import { createCast, spotsFor } from "../spots.js";
 import { clam } from "./animals/clam.js";
 import { clownfish } from "./animals/clownfish.js";
 import { crab } from "./animals/crab.js";
@@ -12,13 +12,13 @@ import { ray } from "./animals/ray.js";
 import { spout, whale } from "./animals/whale.js";
 import { stepAnimals } from "./habits.js";
 import { lagoonArt } from "./lagoon.js";
-import { layoutFor } from "./layout.js";
+import { COMPOSITIONS } from "./layout.js";
 import { surfaceArt } from "./surface.js";
 
 export { drawOcean as draw } from "./drawing.js";
 
 export function art(size) {
-  const layout = layoutFor(size);
+  const layout = spotsFor(size, COMPOSITIONS);
   return {
     ...surfaceArt(size, layout),
     ...lagoonArt(size, layout),
@@ -41,7 +41,7 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const layout = layoutFor(size);
+  const layout = spotsFor(size, COMPOSITIONS);
   const animals = ["clam", "clownfish", "crab", "dolphin", "jellyfish", "visitor", "whale"];
   const own = {
     layout,

@@ -1,6 +1,3 @@
-"worklet";
-import { spotsFor } from "../spots.js";
-
 // The train and all that it passes are measured from the top of the rail under the engine.
 export const DRIVING_WHEELS = { radius: 31, rear: -66, front: 2, crank: 15 };
 export const SMALL_WHEEL_RADIUS = 18;
@@ -16,7 +13,7 @@ export const TRACK_LENGTH = 816;
 export const HILL_LENGTH = 300;
 
 // `train` is the rail, and `verge` the near grass where the onlookers stand.
-const COMPOSITIONS = {
+export const COMPOSITIONS = {
   tall: {
     sun: [0.82, 0.14, 1],
     balloon: [0.36, 0.235, 0.85, 0.07],
@@ -54,7 +51,3 @@ const COMPOSITIONS = {
     flowers: [0, 1.005, 0.48],
   },
 };
-
-export function layoutFor(size) {
-  return spotsFor(size, COMPOSITIONS);
-}

@@ -8,19 +8,20 @@ import { posed } from "../../kit/world.js";
 import { bear } from "../forest/animals/bear.js";
 import { fawn } from "../forest/animals/fawn.js";
 import { rabbit } from "../forest/animals/rabbit.js";
+import { spotsFor } from "../spots.js";
 import { countryArt } from "./country.js";
 import { createTravellers, stepTravellers } from "./habits.js";
 import { hillArt } from "./hills.js";
 import { DEPARTS, distanceAt, focusAt, LAP_SECONDS, paceAt, turnCrank } from "./journey.js";
 import { landmarkArt } from "./landmarks.js";
-import { layoutFor } from "./layout.js";
+import { COMPOSITIONS } from "./layout.js";
 import { passengerArt } from "./passengers.js";
 import { trainArt } from "./train.js";
 
 export { drawRailway as draw } from "./drawing.js";
 
 export function art(size) {
-  const layout = layoutFor(size);
+  const layout = spotsFor(size, COMPOSITIONS);
   return {
     ...countryArt(size, layout),
     ...hillArt(size, layout),
@@ -54,7 +55,7 @@ export function step(world, dt) {
 
 export function create(size, seed) {
   "worklet";
-  const layout = layoutFor(size);
+  const layout = spotsFor(size, COMPOSITIONS);
   const span = size.width / layout.train.scale;
   const journey = { layout, span, distance: 0, focus: focusAt(0, span), parallax: 0, gear: {} };
   return posed(Object.assign(journey, createTravellers(seed, layout)), size, step);

@@ -13,8 +13,7 @@ import {
   radial,
   rect,
 } from "../../../kit/shapes.js";
-import { halo, scatter, skyDownTo } from "../../sketching.js";
-import { OVERHANG } from "../../staging.js";
+import { halo, OVERHANG, scatter, skyDownTo } from "../../sketching.js";
 
 const NEBULA = [
   [0.12, 0.72, 0.62, "#1FA8C4"],

@@ -2,32 +2,23 @@
 // The small life of the field: flowers that spring up under a touch, and butterflies.
 import { drift, overshoot, ramp } from "../../kit/motion.js";
 import { animate } from "../../kit/place.js";
+import { leaveMark } from "../marks.js";
 
-const SPROUTS = 8;
+export const SPROUTS = 8;
 const SPROUT_SECONDS = 5;
 const POND_REACH = { x: 120, y: 48 };
-
-export function createSprouts() {
-  const sprouts = [];
-  for (let i = 0; i < SPROUTS; i++) sprouts.push({ x: 0, y: 0, sownAt: -SPROUT_SECONDS });
-  return sprouts;
-}
 
 export function sow(world, x, y) {
   const { horizon, pond } = world.layout;
   const fromPond = Math.hypot((x - pond.x) / POND_REACH.x, (y - pond.y) / POND_REACH.y);
   if (y < horizon + 30 || fromPond < pond.scale) return;
-  const sprout = world.sprouts[world.nextSprout];
-  world.nextSprout = (world.nextSprout + 1) % SPROUTS;
-  sprout.x = x;
-  sprout.y = y;
-  sprout.sownAt = world.time;
+  leaveMark(world.sprouts, x, y, world.time);
 }
 
 export function drawSprouts(canvas, world, parts) {
   for (let i = 0; i < SPROUTS; i++) {
-    const sprout = world.sprouts[i];
-    const age = world.time - sprout.sownAt;
+    const sprout = world.sprouts.items[i];
+    const age = world.time - sprout.at;
     const size = overshoot(age / 0.5) * (1 - ramp(age, SPROUT_SECONDS - 0.6, SPROUT_SECONDS));
     if (size > 0.01) animate(canvas, parts[i % parts.length], world, sprout.x, sprout.y, size);
   }

@@ -4,11 +4,12 @@ import { wrap } from "../../kit/motion.js";
 import { createParticles, drawParticles, stepParticles } from "../../kit/particles.js";
 import { animate, perform, place } from "../../kit/place.js";
 import { createRandom } from "../../kit/random.js";
+import { createMarks } from "../marks.js";
 import { answerTouches, playAlone } from "./answers.js";
 import { createAnimal, OPENING_CAST, OPENING_QUEUE, takeTurns, travel } from "./cast.js";
 import { farmArt } from "./farmArt.js";
 import { layoutFor } from "./layout.js";
-import { createSprouts, drawButterflies, drawSprouts } from "./meadow.js";
+import { drawButterflies, drawSprouts, SPROUTS } from "./meadow.js";
 import { pose } from "./pose.js";
 import { drawBubble, stepBubble } from "./speech.js";
 import { speechArt } from "./speechArt.js";
@@ -46,8 +47,7 @@ export function create(size, seed, inputs, previous) {
     sinceTwinkle: 1,
     twinkle: 0,
     sparks: createParticles(SPARKS, seed),
-    sprouts: createSprouts(),
-    nextSprout: 0,
+    sprouts: createMarks(SPROUTS),
   };
 }
 

@@ -92,8 +92,8 @@ function drawBalloons(canvas, world, art) {
 }
 
 function drawRipples(canvas, world, art) {
-  for (let i = 0; i < world.ripples.length; i++) {
-    const ripple = world.ripples[i];
+  for (let i = 0; i < world.ripples.items.length; i++) {
+    const ripple = world.ripples.items[i];
     const spread = (world.time - ripple.at) / RIPPLE_SECONDS;
     if (spread < 1)
       place(canvas, art.ripple, ripple.x, ripple.y, 0.55 + spread * 0.7, 0, 1 - spread);

@@ -3,9 +3,11 @@
 import { clamp } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
 import { between } from "../../kit/random.js";
+import { leaveMark } from "../marks.js";
+import { claimSound } from "../soundGaps.js";
 import { IN_PLAY, loft, shoot, swipe } from "./balls.js";
 import { ballScreenY } from "./layout.js";
-import { claimSound } from "./sounds.js";
+import { GAPS } from "./sounds.js";
 
 export const SELF_PLAY_AFTER = 3;
 const SHOT_SECONDS = 1.5;
@@ -59,7 +61,7 @@ function announceKick(world, ball, slot, emit) {
   world.lastKicked = ball.kind;
   world.misses = 0;
   burst(world.specks, SPARKS, ball.x, ballScreenY(world.layout, ball), 6, ball.radius);
-  if (claimSound(world, "kick")) emit(KICK_SOUNDS[ball.kind], slot >= 0);
+  if (claimSound(world, "kick", GAPS.kick)) emit(KICK_SOUNDS[ball.kind], slot >= 0);
 }
 
 function kickUnaided(world, ball, emit) {
@@ -100,8 +102,8 @@ function miss(world, ball, touch, emit) {
   burst(world.specks, style, touch.x, touch.y, touch.landed ? 5 : 1, 14);
   greet(world.keeper, 25, touch);
   for (let i = 0; i < world.fans.length; i++) greet(world.fans[i], 55, touch);
-  const justKicked = world.realTime - world.heard.kick < STEER_SECONDS;
-  if (justKicked || !claimSound(world, "rustle")) return;
+  const justKicked = world.realTime - world.heardAt.kick < STEER_SECONDS;
+  if (justKicked || !claimSound(world, "rustle", GAPS.rustle)) return;
   emit("rustle", true);
   world.misses++;
   if (ball === null || ball.aimed) return;
@@ -111,13 +113,7 @@ function miss(world, ball, touch, emit) {
 
 export function answerTouch(world, touch, emit) {
   world.selfPlayIn = SELF_PLAY_AFTER + SHOT_SECONDS;
-  if (touch.landed) {
-    const ripple = world.ripples[world.nextRipple];
-    world.nextRipple = (world.nextRipple + 1) % world.ripples.length;
-    ripple.x = touch.x;
-    ripple.y = touch.y;
-    ripple.at = world.time;
-  }
+  if (touch.landed) leaveMark(world.ripples, touch.x, touch.y, world.time);
   steer(world, touch);
   const ball = nearestBall(world, touch);
   if (ball === null || gapTo(world.layout, ball, touch) > REACH) miss(world, ball, touch, emit);

@@ -2,6 +2,7 @@
 import { approach } from "../../kit/motion.js";
 import { createParticles, stepParticles } from "../../kit/particles.js";
 import { createRandom } from "../../kit/random.js";
+import { createMarks } from "../marks.js";
 import { createBalls } from "./balls.js";
 import { createFans, stepFans } from "./fans.js";
 import { createKeeper, stepKeeper } from "./keeper.js";
@@ -9,7 +10,6 @@ import { layoutFor } from "./layout.js";
 import { createNet } from "./net.js";
 import { TICK, tickBalls } from "./physics.js";
 import { createScore, stepScore } from "./score.js";
-import { createHeard } from "./sounds.js";
 import { roll } from "./sphere.js";
 import { answerTouch, playAlone, SELF_PLAY_AFTER } from "./touches.js";
 
@@ -20,8 +20,6 @@ const ROUNDING = 1e-9;
 
 export function create(size, seed, inputs, previous) {
   const layout = layoutFor(size);
-  const ripples = [];
-  for (let i = 0; i < RIPPLES; i++) ripples.push({ x: 0, y: 0, at: -9 });
   return {
     layout,
     random: createRandom(seed),
@@ -34,9 +32,8 @@ export function create(size, seed, inputs, previous) {
     score: createScore(previous ? previous.score.goals : 0),
     confetti: createParticles(48, seed + 3),
     specks: createParticles(24, seed + 4),
-    ripples,
-    nextRipple: 0,
-    heard: createHeard(),
+    ripples: createMarks(RIPPLES),
+    heardAt: { kick: -1, rustle: -1, bounce: -1, post: -1, goal: -1, star: -1, party: -1 },
     realTime: 0,
     unattended: false,
     unticked: 0,

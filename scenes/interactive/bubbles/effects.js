@@ -1,5 +1,5 @@
 "worklet";
-// What is seen and heard when something happens: rings, spray and sounds.
+// What is seen when something happens: rings, spray and fizz.
 import { createParticles, stepParticles } from "../../kit/particles.js";
 
 export const RING_SECONDS = 0.5;
@@ -41,7 +41,6 @@ export function createEffects(seed) {
     nextRing: 0,
     spray: createParticles(MAX_SPRAY, seed + 1),
     fizz: createParticles(MAX_FIZZ, seed + 2),
-    heardAt: { pop: -1, blow: -1, trail: -1, split: -1, friend: -1 },
   };
 }
 
@@ -52,13 +51,6 @@ export function addRing(effects, x, y, radius) {
   ring.y = y;
   ring.radius = radius;
   ring.age = 0;
-}
-
-/** Takes the turn of a kind of sound, unless it was heard in the last `gap` seconds. */
-export function claimSound(world, kind, gap) {
-  if (world.realTime - world.effects.heardAt[kind] < gap) return false;
-  world.effects.heardAt[kind] = world.realTime;
-  return true;
 }
 
 export function stepEffects(effects, dt) {

@@ -5,7 +5,8 @@ import { createActor, stepActor } from "../../kit/actor.js";
 import { approach, clamp, ramp, swell, wave, wobble } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
 import { chance } from "../../kit/random.js";
-import { claimSound, FIZZ, HEARTS } from "./effects.js";
+import { claimSound } from "../soundGaps.js";
+import { FIZZ, HEARTS } from "./effects.js";
 
 export const AWAY = 0;
 export const RIDING = 1;

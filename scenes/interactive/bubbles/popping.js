@@ -2,8 +2,9 @@
 import { clamp, TAU } from "../../kit/motion.js";
 import { burst } from "../../kit/particles.js";
 import { between } from "../../kit/random.js";
+import { claimSound } from "../soundGaps.js";
 import { addBubble, gapTo, jiggle, MAX_BUBBLES, NOBODY } from "./bubbles.js";
-import { addRing, claimSound, DROPLETS } from "./effects.js";
+import { addRing, DROPLETS } from "./effects.js";
 import { freeFriend } from "./friends.js";
 import { GIANT, SMALL } from "./sizes.js";
 

@@ -23,6 +23,7 @@ export function create(size, seed) {
     height: size.height,
     random: createRandom(seed),
     realTime: 0,
+    heardAt: { pop: -1, blow: -1, trail: -1, split: -1, friend: -1 },
     bubbles: createBubbles(),
     friends: createFriends(seed),
     effects: createEffects(seed),

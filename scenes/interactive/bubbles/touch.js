@@ -3,8 +3,9 @@
 import { lookAt } from "../../kit/actor.js";
 import { burst } from "../../kit/particles.js";
 import { between } from "../../kit/random.js";
+import { claimSound } from "../soundGaps.js";
 import { addBubble, gapTo, jiggle, MAX_BUBBLES, NOBODY } from "./bubbles.js";
-import { addRing, claimSound, FIZZ } from "./effects.js";
+import { addRing, FIZZ } from "./effects.js";
 import { noteOf, pop } from "./popping.js";
 import { MEDIUM, SMALL } from "./sizes.js";
 

@@ -1,10 +1,9 @@
 // Colours for shaders, which change from one palette to the next as time passes.
 import { mix, ramp } from "../kit/motion.js";
-
-const channelsOf = (colour) => [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16) / 255);
+import { rgbOf } from "../kit/shapes.js";
 
 /** Each row of "#rrggbb" colours as one flat list of channels from 0 to 1. */
-export const paletteTable = (rows) => rows.map((row) => row.flatMap(channelsOf));
+export const paletteTable = (rows) => rows.map((row) => row.flatMap(rgbOf));
 
 /**
  * Writes a palette at the start of `uniforms`. Each whole `position` is a row of the table, which

@@ -12,20 +12,19 @@ const JUMPERS = {
   lion: ["#6FA5FA", "#3F74DE"],
   elephant: ["#FF8A80", "#E85A62"],
 };
-const SHOULDER = [21, -27];
-const RAISED = { rotate: -124, x: 5, y: -4 };
-const FLAPPING = { rotate: 15, rate: 1.7 };
+const SHOULDER = {
+  at: [21, -27],
+  raised: { rotate: -124, x: 5, y: -4 },
+  flapping: { rotate: 15, rate: 1.7 },
+};
 
-function arm(kind, raisedBy) {
-  const moving = (effect) => Object.fromEntries(raisedBy.map((channel) => [channel, effect]));
-  return joint(
-    { at: SHOULDER, ...moving(RAISED) },
-    joint(
-      { at: SHOULDER, ...moving(FLAPPING) },
-      line("M19-29Q24-19 22-8", JUMPERS[kind][1], 13),
-      circle(21, -7, 7.5, pawColour(kind)),
-    ),
-  );
+/** A right arm of `shapes`, which `wave` or `cheer` raises, and a left one that only cheers. */
+export function cheeringArms({ at, raised, flapping }, ...shapes) {
+  const arm = (...channels) => {
+    const moving = (effect) => Object.fromEntries(channels.map((channel) => [channel, effect]));
+    return joint({ at, ...moving(raised) }, joint({ at, ...moving(flapping) }, shapes));
+  };
+  return [arm("cheer", "wave"), group({ scaleX: -1 }, arm("cheer"))];
 }
 
 /**
@@ -42,7 +41,10 @@ export function crowdAnimal(kind) {
       { at: [0, -36], breath: { y: 1.2 }, lookX: { x: 2.5, rotate: 5 }, lookY: { y: 1.5 } },
       group({ y: -62 }, animalHead(kind)),
     ),
-    arm(kind, ["cheer", "wave"]),
-    group({ scaleX: -1 }, arm(kind, ["cheer"])),
+    cheeringArms(
+      SHOULDER,
+      line("M19-29Q24-19 22-8", JUMPERS[kind][1], 13),
+      circle(21, -7, 7.5, pawColour(kind)),
+    ),
   );
 }

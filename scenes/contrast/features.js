@@ -1,21 +1,12 @@
 // Faces in flat black, white and red. Each feature reads the actor's channels.
-import { circle, ellipse, group, joint, line, path, soft } from "../kit/shapes.js";
+import { circle, ellipse, group, joint, line, path, silhouette, soft } from "../kit/shapes.js";
 import { BLACK, RED, WHITE } from "./palette.js";
 
 const SHUT = 0.001;
 
-function silhouette(node, colour, margin) {
-  if (node.children) {
-    return { ...node, children: node.children.map((child) => silhouette(child, colour, margin)) };
-  }
-  const strokeWidth = (node.strokeWidth ?? 0) + margin * 2;
-  return { ...node, fill: node.fill && colour, stroke: colour, strokeWidth };
-}
-
-/** The shapes with one border round them all, so that they stand out on black and on white. */
-export function edged(colour, margin, ...shapes) {
-  const all = shapes.flat(Infinity);
-  return [all.map((shape) => silhouette(shape, colour, margin)), all];
+/** The shape with a border, so that it stands out on black and on white. */
+export function edged(colour, margin, shape) {
+  return [silhouette(shape, colour, margin), shape];
 }
 
 // `joy` squeezes the eye nearly flat before the happy arc takes its place.

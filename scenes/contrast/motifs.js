@@ -1,14 +1,11 @@
 // Paper cut-outs about 100 units across.
-import { circle, group, path, repeat, soft } from "../kit/shapes.js";
+import { around, circle, path, soft } from "../kit/shapes.js";
 import { RED } from "./palette.js";
-
-export const wheel = (count, ...shapes) =>
-  repeat(count, (i) => group({ rotate: (i * 360) / count }, shapes));
 
 export const heart = (ink) => soft("M0 40C-70-6-36-62 0-22C36-62 70-6 0 40Z", ink, 6);
 
 export const daisy = (ink, centre = RED) => [
-  wheel(6, path("M0 0C-30-26-20-52 0-52C20-52 30-26 0 0Z", ink)),
+  around(6, () => path("M0 0C-30-26-20-52 0-52C20-52 30-26 0 0Z", ink)),
   circle(0, 0, 18, centre),
 ];
 

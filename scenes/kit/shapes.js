@@ -62,7 +62,10 @@ export function glow(colour, core = 0.3) {
 
 const flatten = (children) => children.flat(Infinity).filter(Boolean);
 
-/** Takes `x`, `y`, `rotate`, `scale`, `scaleX`, `scaleY`, `opacity` and `clip` (a shape). */
+/**
+ * Takes `x`, `y`, `rotate`, `scale`, `scaleX`, `scaleY`, `opacity`, `clip` (a shape) and `detail`
+ * (the share of the screen's resolution that it needs).
+ */
 export function group(options, ...children) {
   return { kind: "group", ...options, children: flatten(children) };
 }
@@ -75,6 +78,21 @@ export function part(...children) {
 /** The children, and their reflection across x = 0. */
 export function mirrored(...children) {
   return part(children, group({ scaleX: -1 }, children));
+}
+
+/** A shape with markings that stop at its edge. */
+export function marked(shape, ...markings) {
+  return [shape, group({ clip: shape }, markings)];
+}
+
+/** The same shapes in one colour and `margin` fatter, to go behind them as a border. */
+export function silhouette(node, colour, margin) {
+  if (node.children) {
+    const inner = margin / (node.scale ?? 1);
+    return { ...node, children: node.children.map((child) => silhouette(child, colour, inner)) };
+  }
+  const strokeWidth = (node.strokeWidth ?? 0) + margin * 2;
+  return { ...node, fill: node.fill && colour, stroke: colour, strokeWidth };
 }
 
 /**
@@ -114,7 +132,17 @@ export function shader(source) {
   return { kind: "shader", source };
 }
 
+/** The red, green and blue of `colour` from 0 to 1, for a shader. */
+export function rgbOf(colour) {
+  return [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16) / 255);
+}
+
 /** `count` things, each made from its index. */
 export function repeat(count, make) {
   return Array.from({ length: count }, (_, index) => make(index));
+}
+
+/** Like `repeat`, with the things turned evenly about the origin. */
+export function around(count, make) {
+  return repeat(count, (index) => group({ rotate: (index * 360) / count }, make(index)));
 }

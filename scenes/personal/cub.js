@@ -1,21 +1,15 @@
+import { cheeringArms } from "../art/crowd.js";
 import { animalHead, pawColour } from "../art/crowd/heads.js";
 import { contactShadow } from "../art/face.js";
 import { circle, ellipse, glow, group, joint, mirrored, part, path } from "../kit/shapes.js";
 
 const BODY = "M0-72C24-72 36-44 35-24C34-6 20-2 0-2S-34-6-35-24C-36-44-24-72 0-72Z";
-const SHOULDER = [23, -53];
+const SHOULDER = {
+  at: [23, -53],
+  raised: { rotate: -104, x: 3 },
+  flapping: { rotate: 14, rate: 1.1 },
+};
 const PALE = { elephant: "#FBD5E3", rabbit: "#FFD3DC", mouse: "#FFE3E3", panda: "#FFFFFF" };
-
-function arm(coat, raisedBy) {
-  const moving = (effect) => Object.fromEntries(raisedBy.map((channel) => [channel, effect]));
-  return joint(
-    { at: SHOULDER, ...moving({ rotate: -104, x: 3 }) },
-    joint(
-      { at: SHOULDER, ...moving({ rotate: 14, rate: 1.1 }) },
-      ellipse(29, -38, 9.5, 20, coat, { rotate: -20 }),
-    ),
-  );
-}
 
 function foot(coat, pale) {
   const toes = [-6.5, 0, 6.5].map((x) => circle(x, Math.abs(x) * 0.4 - 9, 2.6, pale));
@@ -42,8 +36,7 @@ export function cub(kind, { hat, collar, grounded = true } = {}) {
     path(BODY, coat),
     ellipse(0, -27, 20, 21, pale),
     ellipse(0, -58, 27, 11, glow("#1B2B52"), { opacity: 0.25 }),
-    arm(coat, ["cheer", "wave"]),
-    group({ scaleX: -1 }, arm(coat, ["cheer"])),
+    cheeringArms(SHOULDER, ellipse(29, -38, 9.5, 20, coat, { rotate: -20 })),
     mirrored(foot(coat, pale)),
     joint(
       { at: [0, -62], breath: { y: 1.2 }, lookX: { x: 2.5, rotate: 6 }, lookY: { y: 1.5 } },

@@ -3,6 +3,7 @@
 import { cheeks, INK, smile } from "../../art/face.js";
 import { sparkle, star } from "../../art/scenery.js";
 import {
+  around,
   circle,
   ellipse,
   group,
@@ -12,7 +13,6 @@ import {
   part,
   path,
   radial,
-  repeat,
   soft,
 } from "../../kit/shapes.js";
 
@@ -35,7 +35,6 @@ const bevel = ([, middle, dark]) => linear([middle, dark]);
 const INLAY = { stroke: "#FFFFFFB8", strokeWidth: 1.6 };
 const glint = (y, radius) => group({ y }, sparkle(radius, "#FFFFFF"));
 const shine = (data, width = 3.4) => mirrored(line(data, "#FFFFFFC4", width));
-const around = (count, make) => repeat(count, (i) => group({ rotate: (i * 360) / count }, make(i)));
 
 function bead(x, y, radius, [light, middle, dark]) {
   return group(

@@ -1,6 +1,6 @@
 // Each sits on the origin. `wonder` tips the head back to the sky, and `act` waves or wags.
 import { cheeks, eye, eyes, cheek, INK, openMouth, smile } from "../../art/face.js";
-import { features, head, marked, sheen, torso, whiskerLips } from "../../art/farm/anatomy.js";
+import { features, head, sheen, torso, whiskerLips } from "../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
@@ -9,6 +9,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

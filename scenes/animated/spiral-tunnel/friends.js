@@ -1,6 +1,6 @@
 // Those who float out of the tunnel. Each is drawn around its middle, about 70 in radius.
 import { cheeks, eyes, openMouth, smile } from "../../art/face.js";
-import { features, marked, sheen } from "../../art/farm/anatomy.js";
+import { features, sheen } from "../../art/farm/anatomy.js";
 import { cloud, heart, star } from "../../art/scenery.js";
 import {
   circle,
@@ -9,6 +9,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

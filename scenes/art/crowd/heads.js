@@ -1,5 +1,6 @@
 // Animal heads, each about 72 wide without its ears and centred on the origin.
 import {
+  around,
   circle,
   ellipse,
   group,
@@ -8,7 +9,6 @@ import {
   linear,
   mirrored,
   path,
-  repeat,
   soft,
   volume,
 } from "../../kit/shapes.js";
@@ -51,11 +51,7 @@ function snout(nose, width = 6) {
 
 const muzzle = (fill) => ellipse(0, 14.5, 15, 12.5, fill);
 
-function ring(count, reach, radius, fill) {
-  return repeat(count, (i) =>
-    group({ rotate: (i * 360) / count }, circle(0, -reach, radius, fill)),
-  );
-}
+const ring = (count, reach, radius, fill) => around(count, () => circle(0, -reach, radius, fill));
 
 const FEATURES = {
   bear: (coat) => ({

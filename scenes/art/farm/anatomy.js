@@ -6,6 +6,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   path,
   rect,
   soft,
@@ -27,11 +28,6 @@ export function features(...children) {
 /** A body that swells upwards from `belly` as it breathes. */
 export function torso(belly, ...children) {
   return joint({ at: belly, breath: { scaleX: 0.012, scaleY: 0.026 } }, children);
-}
-
-/** A shape with markings that stop at its edge. */
-export function marked(shape, ...markings) {
-  return [shape, group({ clip: shape }, markings)];
 }
 
 export function sheen(x, y, radius, rotate = -20) {

@@ -3,6 +3,7 @@ import {
   ellipse,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,
@@ -10,7 +11,7 @@ import {
   volume,
 } from "../../kit/shapes.js";
 import { cheeks, eyes, openMouth } from "../face.js";
-import { features, head, legs, marked, pawedLeg, torso, whiskerLips } from "./anatomy.js";
+import { features, head, legs, pawedLeg, torso, whiskerLips } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const GINGER = volume("#FFC070", "#F58A3C");

@@ -4,6 +4,7 @@ import {
   glow,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,
@@ -12,7 +13,7 @@ import {
   volume,
 } from "../../kit/shapes.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, marked, sheen, torso } from "./anatomy.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const MILK = volume("#FFFFFF", "#E4D9D8");

@@ -1,6 +1,17 @@
-import { ellipse, glow, group, joint, line, part, path, soft, volume } from "../../kit/shapes.js";
+import {
+  ellipse,
+  glow,
+  group,
+  joint,
+  line,
+  marked,
+  part,
+  path,
+  soft,
+  volume,
+} from "../../kit/shapes.js";
 import { cheek, eyes } from "../face.js";
-import { features, head, legs, marked, sheen, torso } from "./anatomy.js";
+import { features, head, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const DOWN = volume("#FFEC8A", "#FBBB34");

@@ -4,6 +4,7 @@ import {
   group,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,
@@ -11,7 +12,7 @@ import {
   volume,
 } from "../../kit/shapes.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, marked, sheen, torso } from "./anatomy.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const COAT = volume("#D99358", "#AB6238");

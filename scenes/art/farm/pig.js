@@ -4,13 +4,14 @@ import {
   glow,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,
   volume,
 } from "../../kit/shapes.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, marked, sheen, torso } from "./anatomy.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const PINK = volume("#FFD0D2", "#F593A5");

@@ -1,4 +1,4 @@
-import { ellipse, glow, group, line, linear, path, volume } from "../../kit/shapes.js";
+import { ellipse, glow, group, line, linear, marked, path, volume } from "../../kit/shapes.js";
 import { cheek, eye } from "../face.js";
 import { gloss, grin, paddle } from "./features.js";
 
@@ -24,9 +24,8 @@ export function goldfish() {
       line("M24-42Q17-54 5-58M8-40Q5-47-1-51", RIB, 2),
     ),
     path("M26 38C24 54 8 63-3 59C-8 53-4 40 2 32Z", linear(FIN)),
-    path(BODY, volume("#FFC560", "#FF7F3F")),
-    group(
-      { clip: path(BODY) },
+    marked(
+      path(BODY, volume("#FFC560", "#FF7F3F")),
       ellipse(34, 42, 58, 30, glow("#FFF0C8", 0.45)),
       line("M6-28q-9 6-2 14M2-12q-9 7 0 14M-8-19q-8 6-2 13M-12-3q-7 7 1 13", "#FFE9B5B3", 2.4),
     ),

@@ -1,14 +1,14 @@
 import {
+  around,
   circle,
   ellipse,
-  group,
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,
-  repeat,
   soft,
   volume,
 } from "../../kit/shapes.js";
@@ -38,11 +38,10 @@ export function pufferfish() {
   return part(
     joint(
       { breath: { scale: 0.025 }, mouth: { scale: 0.14 } },
-      repeat(SPINES, (index) => group({ rotate: (index * 360) / SPINES }, prickle)),
+      around(SPINES, () => prickle),
       mirrored(fin),
-      circle(0, 0, RADIUS, volume("#FFD98A", "#F0923F")),
-      group(
-        { clip: circle(0, 0, RADIUS) },
+      marked(
+        circle(0, 0, RADIUS, volume("#FFD98A", "#F0923F")),
         ellipse(0, 36, 66, 36, linear(["#FFF8E800", [0.22, "#FFF8E8"], [0.75, "#FAD9B0"]])),
         line("M-24 33l2 4 3-3M-3 41l3 4 3-4M19 34l3 3 2-4", "#EDBE8C", 2),
       ),

@@ -1,10 +1,10 @@
 import {
   circle,
   ellipse,
-  group,
   joint,
   line,
   linear,
+  marked,
   part,
   path,
   radial,
@@ -40,9 +40,8 @@ export function seahorse() {
       { at: [-7, 30], degrees: 4, rate: 0.4 },
       tendril(tail, linear([[0.35, SKIN], "#F56A9A"])),
     ),
-    path(BODY, LIT),
-    group(
-      { clip: path(BODY) },
+    marked(
+      path(BODY, LIT),
       ellipse(21, 7, 19, 27, linear(["#FFF6D6", "#FFD9A0"])),
       line("M6-6Q16-3 27-8M4 5Q16 9 30 4M6 16Q15 21 26 17", "#F5B585", 1.8),
     ),

@@ -1,4 +1,4 @@
-import { circle, glow, group, linear, part, path, repeat } from "../../kit/shapes.js";
+import { around, circle, glow, linear, part, path } from "../../kit/shapes.js";
 import { frontFace, paddle } from "./features.js";
 
 const SKIN = "#FFD84F";
@@ -12,12 +12,7 @@ export function starfish() {
     circle(5, -45, 3.6, "#FFF3C4"),
   ];
   return part(
-    repeat(5, (index) =>
-      group(
-        { rotate: index * 72 },
-        paddle({ at: [0, -20], degrees: 6, rate: 0.45, phase: index * 0.3 }, arm),
-      ),
-    ),
+    around(5, (index) => paddle({ at: [0, -20], degrees: 6, rate: 0.45, phase: index * 0.3 }, arm)),
     circle(-2, -4, 42, glow("#FFF0A0", 0.25)),
     frontFace(0, -5, 1.02),
   );

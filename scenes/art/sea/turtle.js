@@ -5,6 +5,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   path,
   soft,
   volume,
@@ -36,9 +37,8 @@ export function turtle() {
       path("M-48 20C-58 28-66 42-60 48C-48 52-34 40-30 26Z", SKIN),
     ),
     path("M-58 16C-48 42 14 46 32 14Z", linear(["#F0CF86", "#FFF1BF"])),
-    path(SHELL, volume("#B5EE9C", "#5CC487")),
-    group(
-      { clip: path(SHELL) },
+    marked(
+      path(SHELL, volume("#B5EE9C", "#5CC487")),
       PLATES.map((plate) => soft(plate, linear(["#43BE82", "#249A73"]), 5)),
     ),
     gloss(-32, -28, 20, -32),

@@ -18,7 +18,7 @@ const SEATS = [
   }).flat(),
 ];
 
-const around = (angle, reach) => ({ x: Math.cos(angle) * reach, y: Math.sin(angle) * reach });
+const polar = (angle, reach) => ({ x: Math.cos(angle) * reach, y: Math.sin(angle) * reach });
 
 /** Lengths are in honeycomb cells. A dot's `hole` is a share of its radius. */
 const formation = (motion, dotFor) => ({
@@ -33,7 +33,7 @@ const formation = (motion, dotFor) => ({
 export const FORMATIONS = Object.values({
   polka: formation({ swell: 0.14, rock: 0.08 }, () => ({ radius: 0.36 })),
   daisy: formation({ rock: 0.5, swell: 0.04 }, ({ ring, angle }) => ({
-    ...around(angle, [0, 1, 1.95, 3.4][ring]),
+    ...polar(angle, [0, 1, 1.95, 3.4][ring]),
     radius: [0.56, 0.33, 0.43, 0.2][ring],
   })),
   moons: formation({ watch: 1, rock: 0.1 }, ({ x, y }) => ({
@@ -47,7 +47,7 @@ export const FORMATIONS = Object.values({
     const reach = ring === 0 ? 0 : [0, 0.66, 1.32, 3.3][ring] + along * (ring === 2 ? 0.86 : 1.3);
     const arm = angle - (along * TAU) / (Math.max(ring, 1) * 6);
     return {
-      ...around(arm + (reach - 1.4) * 0.42, reach),
+      ...polar(arm + (reach - 1.4) * 0.42, reach),
       radius: Math.sqrt(Math.min(reach, 3)) * 0.3,
     };
   }),

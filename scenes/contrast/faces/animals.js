@@ -1,6 +1,17 @@
-import { circle, ellipse, group, joint, line, mirrored, path, soft } from "../../kit/shapes.js";
+import {
+  around,
+  circle,
+  ellipse,
+  group,
+  joint,
+  line,
+  marked,
+  mirrored,
+  path,
+  soft,
+} from "../../kit/shapes.js";
 import { darkEye, edged, grin, pairOf, wideEye } from "../features.js";
-import { heart, wheel } from "../motifs.js";
+import { heart } from "../motifs.js";
 import { BLACK, BLUSH, DEEP_RED, RED, WHITE } from "../palette.js";
 import { brows, cheeks, gazing, shoulders, twitching } from "./anatomy.js";
 import { arch, fullMoon, kennel, sunburst, sunrise } from "./backdrops.js";
@@ -50,9 +61,8 @@ export function cat() {
     paper: BLACK,
     backdrop: arch(),
     body: [
-      shoulders(WHITE),
-      group(
-        { clip: shoulders(WHITE) },
+      marked(
+        shoulders(WHITE),
         mirrored(
           [290, 380].map((y) => soft(`M180 ${y - 26}L84 ${y + 8}L180 ${y + 22}Z`, BLACK, 8)),
         ),
@@ -118,7 +128,7 @@ export const lion = () => ({
     joint(
       { sway: { rotate: 4, rate: 0.15 }, smile: { scale: 0.03 } },
       circle(0, 0, 150, BLACK),
-      wheel(12, circle(0, -142, 43, BLACK)),
+      around(12, () => circle(0, -142, 43, BLACK)),
     ),
     mirrored(twitching([70, -70], circle(88, -92, 33, WHITE), circle(91, -95, 16, BLUSH))),
     path(

@@ -1,6 +1,5 @@
 // One huge shape for each page, drawn about the sitter's head and cut off by the page's edges.
-import { circle, mirrored, path, rect, repeat, soft } from "../../kit/shapes.js";
-import { wheel } from "../motifs.js";
+import { around, circle, mirrored, path, rect, repeat, soft } from "../../kit/shapes.js";
 import { BLACK, RED, WHITE } from "../palette.js";
 
 const FAR = 900;
@@ -13,7 +12,7 @@ function swells(y, colour) {
   return path(`M-910 ${y}${crests}V${FAR}H-910Z`, colour);
 }
 
-export const rosette = () => [circle(0, 0, 205, RED), wheel(12, circle(0, -192, 56, RED))];
+export const rosette = () => [circle(0, 0, 205, RED), around(12, () => circle(0, -192, 56, RED))];
 
 export const sunrise = () => [circle(0, -14, 226, RED), mirrored(circle(510, 300, 300, BLACK))];
 
@@ -35,5 +34,5 @@ export const rainbow = () => [archOf(350, BLACK), archOf(290, WHITE), archOf(240
 
 export const sunburst = () => [
   circle(0, 0, 200, RED),
-  wheel(10, soft("M0-290L72-180H-72Z", RED, 18)),
+  around(10, () => soft("M0-290L72-180H-72Z", RED, 18)),
 ];

@@ -1,7 +1,18 @@
 // A sitter's head is drawn about the origin, within 180 units. Its body runs off the page.
-import { circle, ellipse, group, line, mirrored, path, rect, soft } from "../../kit/shapes.js";
+import {
+  around,
+  circle,
+  ellipse,
+  group,
+  line,
+  marked,
+  mirrored,
+  path,
+  rect,
+  soft,
+} from "../../kit/shapes.js";
 import { darkEye, grin, pairOf } from "../features.js";
-import { daisy, heart, wheel } from "../motifs.js";
+import { daisy, heart } from "../motifs.js";
 import { BLACK, BLUSH, DEEP_RED, RED, WHITE } from "../palette.js";
 import { brows, cheeks, gazing, shoulders, twitching } from "./anatomy.js";
 import { rainbow, rosette, sea, valentine } from "./backdrops.js";
@@ -76,9 +87,8 @@ export const father = () => ({
   paper: WHITE,
   backdrop: sea(),
   body: [
-    shoulders(BLACK),
-    group(
-      { clip: shoulders(BLACK) },
+    marked(
+      shoulders(BLACK),
       line("M-210 340L-140 290L-70 340L0 290L70 340L140 290L210 340", RED, 40),
     ),
     rect(-82, 140, 164, 78, WHITE, { radius: 34 }),
@@ -102,7 +112,7 @@ export function girl() {
   const puff = group(
     { x: 116, y: -108 },
     circle(0, 0, 52, BLACK),
-    wheel(9, circle(0, -46, 21, BLACK)),
+    around(9, () => circle(0, -46, 21, BLACK)),
   );
   const bow = [mirrored(soft("M0 0L30-17V17Z", RED, 12)), circle(0, 0, 11, DEEP_RED)];
   return {

@@ -1,5 +1,16 @@
-import { circle, group, joint, line, mirrored, part, path, rect, soft } from "../../kit/shapes.js";
-import { daisy, leaf, tulip, wheel } from "../motifs.js";
+import {
+  around,
+  circle,
+  group,
+  joint,
+  line,
+  mirrored,
+  part,
+  path,
+  rect,
+  soft,
+} from "../../kit/shapes.js";
+import { daisy, leaf, tulip } from "../motifs.js";
 import { BLACK, CORAL, RED, WHITE } from "../palette.js";
 import { groundAt } from "./layout.js";
 
@@ -27,7 +38,10 @@ function flower(size, bloom, x, y, scale) {
 function sun(x, y, scale) {
   return group(
     { x, y, scale },
-    joint({ sway: { rotate: 30, rate: 0.04 } }, wheel(12, soft("M0-62L13-40H-13Z", BLACK, 5))),
+    joint(
+      { sway: { rotate: 30, rate: 0.04 } },
+      around(12, () => soft("M0-62L13-40H-13Z", BLACK, 5)),
+    ),
     circle(0, 0, 42, RED),
     mirrored(line("M9-6Q16-16 23-6", BLACK, 5.5)),
     line("M-14 11Q0 26 14 11", BLACK, 5.5),

@@ -7,9 +7,10 @@ import {
   mirrored,
   part,
   path,
+  silhouette,
   soft,
 } from "../../kit/shapes.js";
-import { darkEye, edged, grin } from "../features.js";
+import { darkEye, grin } from "../features.js";
 import { BLACK, BLUSH, CORAL, RED, RED_BODY, WHITE } from "../palette.js";
 
 // A white margin keeps her head apart from the black flowers that she passes.
@@ -109,7 +110,7 @@ export function ladybird() {
   };
   const head = (...shapes) => joint(neck, group({ y: -84 }, shapes));
   return part(
-    head(edged(WHITE, HALO, skull())[0]),
+    head(skull().map((shape) => silhouette(shape, WHITE, HALO))),
     under,
     [-58, -32, 32, 58].map((x, i) => leg(x, i / 2)),
     body(),

@@ -1,8 +1,8 @@
 // The farm's buildings and plants. Each stands on the origin.
 import { cheeks, contactShadow, smile } from "../../art/face.js";
-import { marked } from "../../art/farm/anatomy.js";
 import { flower } from "../../art/scenery.js";
 import {
+  around,
   circle,
   ellipse,
   glow,
@@ -10,6 +10,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,
@@ -23,9 +24,7 @@ const TRIM = "#FFF7EA";
 const LEAF = volume("#86D68F", "#43A573");
 
 export function sun() {
-  const rays = repeat(12, (index) =>
-    group({ rotate: index * 30 }, line(`M0-49V${index % 2 ? -55 : -60}`, "#FFE895", 7)),
-  );
+  const rays = around(12, (index) => line(`M0-49V${index % 2 ? -55 : -60}`, "#FFE895", 7));
   return part(
     circle(0, 0, 96, glow("#FFF8D0"), { opacity: 0.8 }),
     joint({ time: { rotate: 4 } }, rays),

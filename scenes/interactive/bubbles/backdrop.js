@@ -18,6 +18,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   part,
   path,
   radial,
@@ -99,8 +100,7 @@ function whale() {
         "#286ECE",
       ),
     ),
-    path(body, skin),
-    group({ clip: path(body) }, ellipse(44, 44, 78, 27, "#8CCBF78C")),
+    marked(path(body, skin), ellipse(44, 44, 78, 27, "#8CCBF78C")),
     line("M48-6q6 6 12 0M68 8q12 7 24-1", "#123D8C", 2.6),
     ellipse(48, 8, 9, 6, glow("#C0A5F0"), { opacity: 0.6 }),
     joint(

@@ -3,6 +3,7 @@ import { crowdAnimal } from "../../art/crowd.js";
 import { cloud, heart, sparkle } from "../../art/scenery.js";
 import { between, createRandom } from "../../kit/random.js";
 import {
+  around,
   circle,
   ellipse,
   glow,
@@ -75,14 +76,14 @@ function handMirror(handle, reflection) {
     rect(-13, GLASS, 26, handle, linear(["#FFEFA8", "#EFA229"], [0, 0], [1, 0]), { radius: 13 }),
     circle(0, GLASS + handle, 20, GOLD),
     circle(0, GLASS + handle, 9, ribbon),
-    repeat(18, (i) => group({ rotate: i * 20 }, circle(0, -GLASS - 12, 19, "#F7B93C"))),
+    around(18, () => circle(0, -GLASS - 12, 19, "#F7B93C")),
     circle(0, 0, GLASS, linear(["#D5F3FF", "#6FC0F5"], [0.2, 0], [0.8, 1])),
     line("M-78-24L-30-76M-76 0L-58-20M58 44L78 22", "#FFFFFFB3", 8),
     reflection,
     // The rim hides the guest's cut edge, at half the cost of a clip.
     circle(0, 0, GLASS + 10, null, { stroke: GOLD, strokeWidth: 16 }),
     circle(0, 0, GLASS + 1.5, null, { stroke: "#E0962A", strokeWidth: 4 }),
-    repeat(18, (i) => group({ rotate: i * 20 }, circle(0, -GLASS - 18, 4.5, "#FFF8DF"))),
+    around(18, () => circle(0, -GLASS - 18, 4.5, "#FFF8DF")),
     group({ y: -GLASS - 24, scale: 1.1 }, heart(ribbon)),
     group(
       { y: GLASS + 30 },

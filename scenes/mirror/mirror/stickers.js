@@ -2,6 +2,7 @@
 import { cheeks, eyes, openMouth, smile } from "../../art/face.js";
 import { cloud, heart, star } from "../../art/scenery.js";
 import {
+  around,
   circle,
   ellipse,
   group,
@@ -9,24 +10,12 @@ import {
   mirrored,
   part,
   path,
-  repeat,
+  silhouette,
   soft,
   volume,
 } from "../../kit/shapes.js";
 
-const EDGE = 7;
-
-/** The same shapes in white, a little fatter. */
-function backing(node, scale = 1) {
-  if (node.children) {
-    return {
-      ...node,
-      children: node.children.map((child) => backing(child, scale * (node.scale ?? 1))),
-    };
-  }
-  const strokeWidth = (node.strokeWidth ?? 0) + EDGE / scale;
-  return { ...node, fill: node.fill && "#FFFFFF", stroke: "#FFFFFF", strokeWidth };
-}
+const EDGE = 3.5;
 
 function sticker([x, y, scale], ...shapes) {
   const face = group(
@@ -36,10 +25,8 @@ function sticker([x, y, scale], ...shapes) {
     openMouth(0, 6, 9),
     eyes(9.5, -1, 3.8),
   );
-  return part(backing(part(shapes)), shapes, face);
+  return part(silhouette(part(shapes), "#FFFFFF", EDGE), shapes, face);
 }
-
-const around = (count, shape) => repeat(count, (i) => group({ rotate: (i * 360) / count }, shape));
 
 export const stickers = () => [
   sticker([0, 1, 1], star(42, volume("#FFEE8F", "#FFB92E"))),
@@ -58,7 +45,7 @@ export const stickers = () => [
   ),
   sticker(
     [0, -1, 0.85],
-    around(7, circle(0, -26, 13, volume("#F3C4FF", "#C56FEA"))),
+    around(7, () => circle(0, -26, 13, volume("#F3C4FF", "#C56FEA"))),
     circle(0, 0, 21, volume("#FFF3B0", "#FFC43D")),
   ),
   sticker(
@@ -85,7 +72,7 @@ export const stickers = () => [
   ),
   sticker(
     [0, -1, 1.05],
-    around(10, soft("M-6-27L0-37L6-27Z", "#FF9A3D", 4)),
+    around(10, () => soft("M-6-27L0-37L6-27Z", "#FF9A3D", 4)),
     circle(0, 0, 27, volume("#FFE98A", "#FFAE34")),
   ),
   sticker(

@@ -9,6 +9,7 @@ import {
   group,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,
@@ -44,11 +45,7 @@ export function bouncer({ width, height }, index) {
     dash: [hem, hem],
   };
   return [
-    body,
-    group(
-      { clip: body },
-      ellipse(width * 0.1, height * 0.56, width * 0.5, height * 0.2, glow(light)),
-    ),
+    marked(body, ellipse(width * 0.1, height * 0.56, width * 0.5, height * 0.2, glow(light))),
     width > height * 1.2
       ? rect(left + hem, top + hem, -2 * (left + hem), -2 * (top + hem), null, stitches)
       : ellipse(
@@ -189,8 +186,7 @@ function partyHat(light, dark) {
   const cone = path("M-15 2Q0 8 15 2L0-30Z", volume(light, dark));
   return group(
     { rotate: 10 },
-    cone,
-    group({ clip: cone }, line("M-16-1L16-9M-16-13L16-21", "#FFFFFFCC", 4)),
+    marked(cone, line("M-16-1L16-9M-16-13L16-21", "#FFFFFFCC", 4)),
     circle(0, -30, 5, volume("#FFF3C4", "#FFB92E")),
   );
 }

@@ -1,8 +1,18 @@
 // What grows on the forest floor. Each stands on the origin.
-import { marked, sheen } from "../../art/farm/anatomy.js";
+import { sheen } from "../../art/farm/anatomy.js";
 import { spine } from "../../art/sea/tendril.js";
 import { DEGREES } from "../../kit/motion.js";
-import { circle, group, line, linear, part, path, repeat, volume } from "../../kit/shapes.js";
+import {
+  circle,
+  group,
+  line,
+  linear,
+  marked,
+  part,
+  path,
+  repeat,
+  volume,
+} from "../../kit/shapes.js";
 import { billow, scatter } from "../outlines.js";
 
 export const AUTUMN = [

@@ -1,9 +1,9 @@
-import { marked } from "../../art/farm/anatomy.js";
 import {
   ellipse,
   group,
   line,
   linear,
+  marked,
   part,
   path,
   radial,

@@ -1,5 +1,4 @@
 // Everything from the waterline up.
-import { marked } from "../../art/farm/anatomy.js";
 import { cloud } from "../../art/scenery.js";
 import {
   circle,
@@ -8,6 +7,7 @@ import {
   group,
   line,
   linear,
+  marked,
   part,
   path,
   rect,

@@ -1,6 +1,5 @@
 // The layers that roll by. Each piece stands on the origin.
 import { cheeks, smile } from "../../art/face.js";
-import { marked } from "../../art/farm/anatomy.js";
 import { cloud, flower, grassTuft } from "../../art/scenery.js";
 import {
   circle,
@@ -9,6 +8,7 @@ import {
   group,
   line,
   linear,
+  marked,
   part,
   path,
   rect,

@@ -1,12 +1,12 @@
 // The farmland behind the line, in lengths that join end to end. Each stands on the origin, and
 // holds all its ridges and trees in one sprite, which costs less than layers that overlap.
-import { marked } from "../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
   group,
   line,
   linear,
+  marked,
   part,
   path,
   rect,

@@ -1,5 +1,4 @@
 // The river, its bridge and the station, measured like the train from the top of the rail.
-import { marked } from "../../art/farm/anatomy.js";
 import { flower } from "../../art/scenery.js";
 import {
   circle,
@@ -8,6 +7,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

@@ -1,7 +1,7 @@
 import { crowdAnimal } from "../../art/crowd.js";
 import { animalHead, pawColour } from "../../art/crowd/heads.js";
 import { cheeks, eyes } from "../../art/face.js";
-import { head, marked, sheen } from "../../art/farm/anatomy.js";
+import { head, sheen } from "../../art/farm/anatomy.js";
 import { grin } from "../../art/sea/features.js";
 import {
   circle,
@@ -10,6 +10,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

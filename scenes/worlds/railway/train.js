@@ -1,13 +1,15 @@
-import { marked, sheen } from "../../art/farm/anatomy.js";
+import { sheen } from "../../art/farm/anatomy.js";
 import { heart, star } from "../../art/scenery.js";
 import { frontFace } from "../../art/sea/features.js";
 import {
+  around,
   circle,
   glow,
   group,
   joint,
   line,
   linear,
+  marked,
   part,
   path,
   rect,
@@ -34,12 +36,7 @@ function wheel(radius, spokes, colour) {
   return [
     circle(0, 0, radius, "#E8485A"),
     circle(0, 0, radius * 0.78, "#D9506A", { stroke: colour, strokeWidth: radius * 0.17 }),
-    repeat(spokes, (index) =>
-      group(
-        { rotate: (index * 360) / spokes },
-        line(`M0 0H${radius * 0.74}`, colour, radius * 0.15),
-      ),
-    ),
+    around(spokes, () => line(`M0 0H${radius * 0.74}`, colour, radius * 0.15)),
     circle(0, 0, radius * 0.26, "#FFD95E"),
   ];
 }

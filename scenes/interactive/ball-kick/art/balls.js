@@ -1,8 +1,18 @@
 // Each ball is a printed skin that turns with it, and light that stays put.
-import { circle, ellipse, glow, line, outline, part, radial, shader } from "../../../kit/shapes.js";
+import {
+  circle,
+  ellipse,
+  glow,
+  line,
+  outline,
+  part,
+  radial,
+  rgbOf,
+  shader,
+} from "../../../kit/shapes.js";
 import { DRAWN_RADIUS } from "../balls.js";
 
-const ink = (hex) => `half3(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)})`;
+const ink = (colour) => `half3(${rgbOf(colour)})`;
 
 /**
  * `print` is SkSL that gives the colour at `p`, a point on the unturned unit sphere. It lays one

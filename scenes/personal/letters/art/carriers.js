@@ -1,6 +1,5 @@
 // What the letters hang from. Each has its knot at the origin.
 import { cheeks, eyes, smile } from "../../../art/face.js";
-import { marked } from "../../../art/farm/anatomy.js";
 import { cloud } from "../../../art/scenery.js";
 import {
   circle,
@@ -8,6 +7,7 @@ import {
   group,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

@@ -1,12 +1,12 @@
 // What there is to count, each about 46 across and centred on the origin.
 import { cheek, cheeks, INK, smile } from "../../../art/face.js";
-import { marked } from "../../../art/farm/anatomy.js";
 import { flower, heart, star } from "../../../art/scenery.js";
 import {
   circle,
   ellipse,
   group,
   line,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,5 @@
 import { cheeks, eyes, INK } from "../../../art/face.js";
-import { features, marked } from "../../../art/farm/anatomy.js";
+import { features } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,
@@ -7,6 +7,7 @@ import {
   group,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,4 @@
 // Each is [x, y, size] as shares of the screen, and a colour.
-import { marked } from "../../../art/farm/anatomy.js";
 import { sparkle, star } from "../../../art/scenery.js";
 import {
   circle,
@@ -8,6 +7,7 @@ import {
   group,
   line,
   linear,
+  marked,
   part,
   path,
   radial,

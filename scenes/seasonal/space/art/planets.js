@@ -1,4 +1,4 @@
-import { marked, sheen } from "../../../art/farm/anatomy.js";
+import { sheen } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,
@@ -7,6 +7,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   part,
   path,
   radial,

@@ -1,4 +1,3 @@
-import { marked } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,
@@ -7,6 +6,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

@@ -1,11 +1,12 @@
 import { cheeks, eyes } from "../../../art/face.js";
-import { beak, features, marked } from "../../../art/farm/anatomy.js";
+import { beak, features } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
   group,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,5 @@
 import { cheeks, contactShadow, eyes, INK } from "../../../art/face.js";
-import { marked, whiskerLips } from "../../../art/farm/anatomy.js";
+import { whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
@@ -7,6 +7,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,5 @@
 import { cheeks, eyes, openMouth, smile } from "../../../art/face.js";
-import { features, head, hoofedLeg, legs, marked, torso } from "../../../art/farm/anatomy.js";
+import { features, head, hoofedLeg, legs, torso } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,
@@ -7,6 +7,7 @@ import {
   group,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,5 @@
 import { cheeks, eyes, openMouth, smile } from "../../../art/face.js";
-import { features, marked } from "../../../art/farm/anatomy.js";
+import { features } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
@@ -7,6 +7,7 @@ import {
   group,
   joint,
   line,
+  marked,
   part,
   path,
   rect,

@@ -1,12 +1,13 @@
-import { marked } from "../../../art/farm/anatomy.js";
 import { cloud, sparkle } from "../../../art/scenery.js";
 import {
+  around,
   circle,
   ellipse,
   glow,
   group,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,
@@ -132,7 +133,7 @@ function snowfield({ width, height }, sites) {
 
 function snowflake() {
   const spoke = line("M0 0V-11M-3.4-9L0-6L3.4-9", "#FFFFFF", 1.8);
-  return part(repeat(6, (index) => group({ rotate: index * 60 }, spoke)));
+  return part(around(6, () => spoke));
 }
 
 export function valleyArt(size, sites) {

@@ -1,11 +1,12 @@
 import { cheeks, eyes, openMouth } from "../../../art/face.js";
-import { features, head, marked, sheen, whiskerLips } from "../../../art/farm/anatomy.js";
+import { features, head, sheen, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,
   glow,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

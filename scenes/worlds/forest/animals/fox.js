@@ -1,18 +1,11 @@
 import { cheeks, eyes, INK, openMouth } from "../../../art/face.js";
-import {
-  features,
-  head,
-  legs,
-  marked,
-  sheen,
-  torso,
-  whiskerLips,
-} from "../../../art/farm/anatomy.js";
+import { features, head, legs, sheen, torso, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   ellipse,
   glow,
   joint,
   linear,
+  marked,
   mirrored,
   part,
   path,

@@ -1,5 +1,5 @@
 import { cheeks, eyes, openMouth } from "../../../art/face.js";
-import { features, head, marked, torso, whiskerLips } from "../../../art/farm/anatomy.js";
+import { features, head, torso, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   ellipse,
   glow,
@@ -7,6 +7,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

@@ -1,9 +1,10 @@
 import { cheeks, eyes } from "../../../art/face.js";
-import { head, marked, whiskerLips } from "../../../art/farm/anatomy.js";
+import { head, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   ellipse,
   joint,
   line,
+  marked,
   mirrored,
   part,
   path,

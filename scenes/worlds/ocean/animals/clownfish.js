@@ -1,7 +1,6 @@
 import { cheek, eye, smile } from "../../../art/face.js";
-import { marked } from "../../../art/farm/anatomy.js";
 import { gloss } from "../../../art/sea/features.js";
-import { joint, line, part, path, volume } from "../../../kit/shapes.js";
+import { joint, line, marked, part, path, volume } from "../../../kit/shapes.js";
 
 const SCALES = volume("#FFA43C", "#F5661F");
 const EDGE = "#5A3448";

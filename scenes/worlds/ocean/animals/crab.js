@@ -1,7 +1,16 @@
 import { cheeks, eyes } from "../../../art/face.js";
-import { marked } from "../../../art/farm/anatomy.js";
 import { gloss, grin } from "../../../art/sea/features.js";
-import { circle, ellipse, joint, line, mirrored, part, path, volume } from "../../../kit/shapes.js";
+import {
+  circle,
+  ellipse,
+  joint,
+  line,
+  marked,
+  mirrored,
+  part,
+  path,
+  volume,
+} from "../../../kit/shapes.js";
 
 const SHELL = volume("#FF8566", "#E63E45");
 const LIMB = "#E5504A";

@@ -1,7 +1,6 @@
 import { cheek, eye, INK } from "../../../art/face.js";
-import { marked } from "../../../art/farm/anatomy.js";
 import { gloss } from "../../../art/sea/features.js";
-import { joint, line, linear, part, path, soft } from "../../../kit/shapes.js";
+import { joint, line, linear, marked, part, path, soft } from "../../../kit/shapes.js";
 
 const FIN = linear(["#4FA8F0", "#2F7FDC"]);
 

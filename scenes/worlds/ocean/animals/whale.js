@@ -1,4 +1,3 @@
-import { marked } from "../../../art/farm/anatomy.js";
 import { frontFace, gloss } from "../../../art/sea/features.js";
 import {
   circle,
@@ -6,6 +5,7 @@ import {
   joint,
   line,
   linear,
+  marked,
   mirrored,
   part,
   path,

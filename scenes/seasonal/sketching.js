@@ -1,6 +1,6 @@
 // Art that the seasonal scenes share.
+import { features } from "../art/anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../art/face.js";
-import { features } from "../art/farm/anatomy.js";
 import { chance, createRandom } from "../kit/random.js";
 import { circle, glow, group, joint, linear, path, rect, repeat } from "../kit/shapes.js";
 

@@ -1,5 +1,5 @@
+import { features } from "../../art/anatomy.js";
 import { cheeks, eyes, INK, openMouth, smile } from "../../art/face.js";
-import { features } from "../../art/farm/anatomy.js";
 import { heart, sparkle, star } from "../../art/scenery.js";
 import {
   circle,

@@ -1,6 +1,6 @@
 // Each sits on the origin. `wonder` tips the head back to the sky, and `act` waves or wags.
+import { features, head, sheen, torso, whiskerLips } from "../../art/anatomy.js";
 import { cheeks, eye, eyes, cheek, INK, openMouth, smile } from "../../art/face.js";
-import { features, head, sheen, torso, whiskerLips } from "../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,

@@ -1,6 +1,6 @@
 // Those who float out of the tunnel. Each is drawn around its middle, about 70 in radius.
+import { features, sheen } from "../../art/anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../../art/face.js";
-import { features, sheen } from "../../art/farm/anatomy.js";
 import { cloud, heart, star } from "../../art/scenery.js";
 import {
   circle,

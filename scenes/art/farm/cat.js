@@ -10,8 +10,8 @@ import {
   soft,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, legs, pawedLeg, torso, whiskerLips } from "../anatomy.js";
 import { cheeks, eyes, openMouth } from "../face.js";
-import { features, head, legs, pawedLeg, torso, whiskerLips } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const GINGER = volume("#FFC070", "#F58A3C");

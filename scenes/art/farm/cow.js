@@ -12,8 +12,8 @@ import {
   soft,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "../anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const MILK = volume("#FFFFFF", "#E4D9D8");

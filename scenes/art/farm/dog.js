@@ -10,8 +10,8 @@ import {
   rect,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, legs, pawedLeg, torso, whiskerLips } from "../anatomy.js";
 import { cheeks, eyes, openMouth } from "../face.js";
-import { features, head, legs, pawedLeg, torso, whiskerLips } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const TAN = volume("#F0C48C", "#D0935A");

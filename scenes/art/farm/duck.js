@@ -10,8 +10,8 @@ import {
   soft,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, legs, sheen, torso } from "../anatomy.js";
 import { cheek, eyes } from "../face.js";
-import { features, head, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const DOWN = volume("#FFEC8A", "#FBBB34");

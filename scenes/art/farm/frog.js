@@ -1,6 +1,6 @@
 import { circle, ellipse, group, joint, line, mirrored, part, volume } from "../../kit/shapes.js";
+import { features, head, torso } from "../anatomy.js";
 import { eyes, openMouth } from "../face.js";
-import { features, head, torso } from "./anatomy.js";
 
 const SKIN = volume("#4FCB78", "#1C9462");
 const LIMB = volume("#35B06C", "#168058");

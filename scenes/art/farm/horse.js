@@ -11,8 +11,8 @@ import {
   rect,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "../anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const COAT = volume("#D99358", "#AB6238");

@@ -9,8 +9,8 @@ import {
   soft,
   volume,
 } from "../../kit/shapes.js";
+import { beak, features, head, sheen, torso } from "../anatomy.js";
 import { cheeks, eyes } from "../face.js";
-import { beak, features, head, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const PLUMAGE = volume("#B48A78", "#7C5560");

@@ -10,8 +10,8 @@ import {
   path,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, hoofedLeg, legs, sheen, torso } from "../anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../face.js";
-import { features, head, hoofedLeg, legs, sheen, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const PINK = volume("#FFD0D2", "#F593A5");

@@ -1,6 +1,6 @@
 import { ellipse, group, joint, line, linear, mirrored, path, volume } from "../../kit/shapes.js";
+import { beak, features, head, legs, torso } from "../anatomy.js";
 import { cheeks, eyes } from "../face.js";
-import { beak, features, head, legs, torso } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const RUSSET = volume("#EE8648", "#BC4A34");

@@ -11,8 +11,8 @@ import {
   soft,
   volume,
 } from "../../kit/shapes.js";
+import { features, head, hoofedLeg, legs, torso, whiskerLips } from "../anatomy.js";
 import { cheeks, eyes, openMouth } from "../face.js";
-import { features, head, hoofedLeg, legs, torso, whiskerLips } from "./anatomy.js";
 import { STRIDES } from "./strides.js";
 
 const WOOL = volume("#FFFFFF", "#DCDDF0");

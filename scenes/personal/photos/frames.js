@@ -1,7 +1,7 @@
 // Picture frames that are animals, each hugging an opening centred on the origin.
+import { beak, whiskerLips } from "../../art/anatomy.js";
 import { crowdAnimal } from "../../art/crowd.js";
 import { cheeks, eyes, INK, openMouth, smile } from "../../art/face.js";
-import { beak, whiskerLips } from "../../art/farm/anatomy.js";
 import { cloud, heart } from "../../art/scenery.js";
 import {
   circle,

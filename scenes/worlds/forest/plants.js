@@ -1,5 +1,5 @@
 // What grows on the forest floor. Each stands on the origin.
-import { sheen } from "../../art/farm/anatomy.js";
+import { sheen } from "../../art/anatomy.js";
 import { spine } from "../../art/sea/tendril.js";
 import { DEGREES } from "../../kit/motion.js";
 import {

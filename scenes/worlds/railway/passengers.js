@@ -1,7 +1,7 @@
+import { head, sheen } from "../../art/anatomy.js";
 import { crowdAnimal } from "../../art/crowd.js";
 import { animalHead, pawColour } from "../../art/crowd/heads.js";
 import { cheeks, eyes } from "../../art/face.js";
-import { head, sheen } from "../../art/farm/anatomy.js";
 import { grin } from "../../art/sea/features.js";
 import {
   circle,

@@ -1,5 +1,5 @@
+import { features, head, torso, whiskerLips } from "../../../art/anatomy.js";
 import { cheeks, eyes, openMouth } from "../../../art/face.js";
-import { features, head, torso, whiskerLips } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   ellipse,

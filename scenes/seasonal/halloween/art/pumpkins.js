@@ -1,4 +1,4 @@
-import { features, sheen } from "../../../art/farm/anatomy.js";
+import { features, sheen } from "../../../art/anatomy.js";
 import {
   ellipse,
   glow,

@@ -1,5 +1,5 @@
+import { features } from "../../../art/anatomy.js";
 import { cheeks, eyes, INK } from "../../../art/face.js";
-import { features } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,

@@ -1,4 +1,4 @@
-import { sheen } from "../../../art/farm/anatomy.js";
+import { sheen } from "../../../art/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,

@@ -1,5 +1,5 @@
+import { beak, features } from "../../../art/anatomy.js";
 import { cheeks, eyes } from "../../../art/face.js";
-import { beak, features } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,

@@ -1,5 +1,5 @@
+import { whiskerLips } from "../../../art/anatomy.js";
 import { cheeks, contactShadow, eyes, INK } from "../../../art/face.js";
-import { whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   circle,
   ellipse,

@@ -1,5 +1,5 @@
+import { features, head, hoofedLeg, legs, torso } from "../../../art/anatomy.js";
 import { cheeks, eyes, openMouth, smile } from "../../../art/face.js";
-import { features, head, hoofedLeg, legs, torso } from "../../../art/farm/anatomy.js";
 import { star } from "../../../art/scenery.js";
 import {
   circle,

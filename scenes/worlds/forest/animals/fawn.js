@@ -1,4 +1,3 @@
-import { cheeks, eyes, openMouth } from "../../../art/face.js";
 import {
   features,
   head,
@@ -7,7 +6,8 @@ import {
   sheen,
   torso,
   whiskerLips,
-} from "../../../art/farm/anatomy.js";
+} from "../../../art/anatomy.js";
+import { cheeks, eyes, openMouth } from "../../../art/face.js";
 import {
   ellipse,
   glow,

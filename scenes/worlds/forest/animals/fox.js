@@ -1,5 +1,5 @@
+import { features, head, legs, sheen, torso, whiskerLips } from "../../../art/anatomy.js";
 import { cheeks, eyes, INK, openMouth } from "../../../art/face.js";
-import { features, head, legs, sheen, torso, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   ellipse,
   glow,

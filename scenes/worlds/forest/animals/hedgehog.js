@@ -1,5 +1,5 @@
+import { legs, sheen, torso } from "../../../art/anatomy.js";
 import { cheek, eye, INK, openMouth, smile } from "../../../art/face.js";
-import { legs, sheen, torso } from "../../../art/farm/anatomy.js";
 import { TAU } from "../../../kit/motion.js";
 import {
   circle,

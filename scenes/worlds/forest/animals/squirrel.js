@@ -1,5 +1,5 @@
+import { head, whiskerLips } from "../../../art/anatomy.js";
 import { cheeks, eyes } from "../../../art/face.js";
-import { head, whiskerLips } from "../../../art/farm/anatomy.js";
 import {
   ellipse,
   joint,

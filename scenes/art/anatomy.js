@@ -1,4 +1,4 @@
-// What the farm animals are assembled from.
+// What the animals, on the farm and off it, are assembled from.
 import {
   ellipse,
   glow,
@@ -11,8 +11,8 @@ import {
   rect,
   soft,
   volume,
-} from "../../kit/shapes.js";
-import { INK } from "../face.js";
+} from "../kit/shapes.js";
+import { INK } from "./face.js";
 
 /** A head drawn around its own centre, which nods from the neck and leans to the gaze. */
 export function head(x, y, moves, ...children) {

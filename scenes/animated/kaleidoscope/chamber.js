@@ -13,10 +13,11 @@ export const TIP = 1.2;
 
 const JEWELS = 6;
 const STRINGS = 3;
+// Cuts go by their place in jewels.js, where the beads follow those of the single jewels.
 const CUTS = 7;
 const STAR = 1;
 const HEART = 3;
-const GOLD = 2;
+const BEADS = CUTS;
 // Tints from jewels.js, a row for each of the rosette's palettes.
 const TINT_SETS = [
   [4, 1, 6, 5, 0],
@@ -30,13 +31,13 @@ function recut(chamber, piece, palette) {
   const { random } = chamber;
   const tints = TINT_SETS[palette % TINT_SETS.length];
   if (piece.isString) {
-    piece.cut = CUTS;
+    piece.cut = BEADS;
     piece.tint = tints[pick(random, tints.length)];
   } else {
     chamber.lastCut = (chamber.lastCut + 1 + (pick(random, 4) === 0 ? 1 : 0)) % CUTS;
     chamber.lastTint = (chamber.lastTint + 1) % tints.length;
     piece.cut = chamber.lastCut;
-    piece.tint = piece.cut === STAR ? GOLD : tints[chamber.lastTint];
+    piece.tint = piece.cut === STAR ? 0 : tints[chamber.lastTint];
   }
   piece.phase = between(random, 0, 1);
   piece.tumble = between(random, 18, 46);

@@ -28,6 +28,7 @@ const TINTS = [
   ["#FFF4C8", "#FFDC78", "#FFB85A"],
   ["#FFE2F8", "#FFAAE8", "#FF8ADA"],
 ];
+const GOLD = TINTS[2];
 
 const lit = ([light, middle, dark]) =>
   radial([light, [0.42, middle], [0.8, dark]], [0.5, 0.62], 0.62);
@@ -142,9 +143,11 @@ function beads(tint, accent) {
   return part(bead(0, 0, 23, tint), bead(7, -40, 15, accent), bead(7, 40, 15, accent));
 }
 
-/** Every cut in every tint. The string of beads comes last. */
+/** Every cut in every tint, but the star only in gold. The string of beads comes last. */
 export function jewelArt() {
   return [petal, smilingStar, lotus, sweetheart, crystal, blossom, brilliant, beads].map((cut) =>
-    TINTS.map((tint, i) => cut(tint, TINTS[(i + 2) % TINTS.length])),
+    cut === smilingStar
+      ? [cut(GOLD)]
+      : TINTS.map((tint, i) => cut(tint, TINTS[(i + 2) % TINTS.length])),
   );
 }

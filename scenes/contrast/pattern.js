@@ -7,15 +7,14 @@ const FIGURE_SECONDS = 15;
 const CHANGE_SECONDS = 6;
 
 export function createRound() {
-  return { from: 0, to: 1, blend: 0, age: 0 };
+  return { from: 0, to: 1, blend: 0 };
 }
 
 /** Each of `count` figures holds for a while and then melts into the next. */
 export function stepRound(round, time, count) {
   round.from = Math.floor(time / FIGURE_SECONDS) % count;
   round.to = (round.from + 1) % count;
-  round.age = time % FIGURE_SECONDS;
-  round.blend = ramp(round.age, FIGURE_SECONDS - CHANGE_SECONDS, FIGURE_SECONDS);
+  round.blend = ramp(time % FIGURE_SECONDS, FIGURE_SECONDS - CHANGE_SECONDS, FIGURE_SECONDS);
 }
 
 /** The present value of one of the figures' numbers. A figure that leaves it out has 0. */

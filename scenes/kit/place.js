@@ -97,6 +97,10 @@ export function place(canvas, part, x = 0, y = 0, scale = 1, rotation = 0, alpha
   stretch(canvas, part, x, y, scale, scale, rotation, alpha);
 }
 
+export function placeAll(canvas, parts, x = 0) {
+  for (let i = 0; i < parts.length; i++) place(canvas, parts[i], x);
+}
+
 /** Places jointed scenery. The world serves as `channels` for anything that only sways. */
 export function animate(canvas, part, channels, x = 0, y = 0, scale = 1, rotation = 0) {
   enter(canvas, x, y, scale, scale, rotation);

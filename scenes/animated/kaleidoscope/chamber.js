@@ -37,6 +37,7 @@ function recut(chamber, piece, palette) {
     chamber.lastCut = (chamber.lastCut + 1 + (pick(random, 4) === 0 ? 1 : 0)) % CUTS;
     chamber.lastTint = (chamber.lastTint + 1) % tints.length;
     piece.cut = chamber.lastCut;
+    // The star comes in one tint.
     piece.tint = piece.cut === STAR ? 0 : tints[chamber.lastTint];
   }
   piece.phase = between(random, 0, 1);

@@ -2,7 +2,7 @@ import { contactShadow } from "../../art/face.js";
 import { cat } from "../../art/farm/cat.js";
 import { createActor, lookAt, stepActor } from "../../kit/actor.js";
 import { clamp, mix, swell, wave } from "../../kit/motion.js";
-import { clipTo, paintShader, perform, place } from "../../kit/place.js";
+import { clipTo, paintShader, perform, place, placeAll } from "../../kit/place.js";
 import { rect, shader } from "../../kit/shapes.js";
 import { posed } from "../../kit/world.js";
 import { blendPalettes, paletteTable } from "../palettes.js";
@@ -93,7 +93,7 @@ export function draw(canvas, world, art) {
   place(canvas, art.room);
   drawGlitter(canvas, world, art.glitter);
   for (let i = 0; i < FACES; i++) perform(canvas, art.face, world.blobs[i]);
-  for (let i = 0; i < art.fittings.length; i++) place(canvas, art.fittings[i]);
+  placeAll(canvas, art.fittings);
   place(canvas, art.catShadow, world.kitten.x, world.kitten.y, world.kitten.scale);
   perform(canvas, art.cat, world.kitten);
 }

@@ -1,5 +1,5 @@
 import { swell, wave } from "../../kit/motion.js";
-import { clipTo, enter, perform, place } from "../../kit/place.js";
+import { clipTo, enter, perform, place, placeAll } from "../../kit/place.js";
 import { outline, rect } from "../../kit/shapes.js";
 import { posed } from "../../kit/world.js";
 import { fox, narwhal, polarBear } from "./animals.js";
@@ -96,7 +96,7 @@ export function draw(canvas, world, art) {
 
   enter(canvas, world.tiltX * -18, world.tiltY * -4);
   place(canvas, art.bank);
-  for (let i = 0; i < art.firs.length; i++) place(canvas, art.firs[i]);
+  placeAll(canvas, art.firs);
   perform(canvas, art.fox, world.fox);
   perform(canvas, art.bear, world.bear);
   place(canvas, art.shadow, world.cub.x, world.cub.y, world.cub.scale);

@@ -39,15 +39,15 @@ export function step(world, dt) {
   "worklet";
   const { width, height, time, uniforms } = world;
   // A turning spiral reads as a zoom too, so calm walls neither flow nor turn.
-  const approach = world.calm ? 0 : dt;
-  world.travelled += approach;
+  const advance = world.calm ? 0 : dt;
+  world.travelled += advance;
   world.farX = width / 2 + drift(world.travelled * 0.21, 1) * width * 0.11 + world.tiltX * 70;
   world.farY = height / 2 + drift(world.travelled * 0.17, 2) * height * 0.11 + world.tiltY * 70;
   world.bendX = uniforms[BEND] = (width / 2 - world.farX) / MOUTH_RADIUS;
   world.bendY = uniforms[BEND + 1] = (height / 2 - world.farY) / MOUTH_RADIUS;
   uniforms[FLOW] = (world.travelled * 0.07) % 1;
   blendPalettes(uniforms, PALETTES, time / PALETTE_SECONDS);
-  stepTravellers(world.travellers, world, dt, approach);
+  stepTravellers(world.travellers, world, dt, advance);
 }
 
 export function create(size, seed) {

@@ -56,11 +56,11 @@ function positionTrinket(trinket, index, world) {
   trinket.rotation = 30 * wave(world.time, 0.1, index * GOLDEN_TURN);
 }
 
-/** `approach` is the seconds by which they come closer, which is none while the scene is calm. */
-export function stepTravellers(travellers, world, dt, approach) {
+/** `advance` is the seconds by which they come closer, which is none while the scene is calm. */
+export function stepTravellers(travellers, world, dt, advance) {
   for (let i = 0; i < FRIENDS_AT_ONCE; i++) {
     const friend = travellers.friends[i];
-    friend.progress += approach / FRIEND_SECONDS;
+    friend.progress += advance / FRIEND_SECONDS;
     if (friend.progress >= 1) {
       friend.progress -= 1;
       friend.serial += FRIENDS_AT_ONCE;
@@ -71,7 +71,7 @@ export function stepTravellers(travellers, world, dt, approach) {
   }
   for (let i = 0; i < TRINKETS; i++) {
     const trinket = travellers.trinkets[i];
-    trinket.progress = (trinket.progress + approach / TRINKET_SECONDS) % 1;
+    trinket.progress = (trinket.progress + advance / TRINKET_SECONDS) % 1;
     positionTrinket(trinket, i, world);
   }
 }

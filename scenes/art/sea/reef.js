@@ -15,7 +15,7 @@ import {
 import { spine, tendril } from "./tendril.js";
 
 /** One wavy blade. */
-function blade(length, colours, lean = 0, phase = 0) {
+function blade(length, colours, lean, phase) {
   const girth = 4 + length * 0.045;
   const points = spine({
     length,

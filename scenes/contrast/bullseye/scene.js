@@ -41,7 +41,7 @@ export function create(size, seed) {
     rings: createLoops(EDGES, POINTS),
     middle: { x: 0, y: 0 },
     centre: createActor(seed, { smile: 0 }),
-    rider: createActor(seed + 1, null),
+    rider: createActor(seed + 1),
   };
   return posed(own, size, step);
 }

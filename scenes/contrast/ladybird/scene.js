@@ -5,19 +5,16 @@ import { garden } from "./garden.js";
 import { ladybird } from "./ladybird.js";
 import { stepLadybird } from "./walking.js";
 
+export { stepLadybird as step } from "./walking.js";
+
 export function art(size) {
   return { ...garden(size), ladybird: ladybird() };
-}
-
-export function step(world, dt) {
-  "worklet";
-  stepLadybird(world, dt);
 }
 
 export function create(size, seed) {
   "worklet";
   const channels = { scale: 0.88, smile: 0, heading: 0, walking: 0, open: 0 };
-  return posed({ ladybird: createActor(seed, channels) }, size, step);
+  return posed({ ladybird: createActor(seed, channels) }, size, stepLadybird);
 }
 
 export function draw(canvas, world, art) {

@@ -52,7 +52,7 @@ function depths({ width }, { horizon, canopy: top }, light) {
   const floor = horizon.y + 24;
   const sky = rect(-BLEED, -BLEED, width + BLEED * 2, floor + BLEED, linear(light.sky));
   const along = (spacing, make) =>
-    repeat(Math.ceil(width / spacing) + 1, (index) => make(index * spacing, scatter(index), index));
+    repeat(Math.ceil(width / spacing) + 1, (index) => make(index * spacing, scatter(index)));
   return group(
     { clip: sky },
     sky,

@@ -1,15 +1,11 @@
 "worklet";
 import { mix, wrap } from "../../kit/motion.js";
-import { animate, enter, perform, place } from "../../kit/place.js";
+import { animate, enter, perform, place, placeAll } from "../../kit/place.js";
 import { drawTrain, inView } from "./drawTrain.js";
 import { BRIDGE_AT, LAP_LENGTH, STATION_AT } from "./journey.js";
 import { HILL_LENGTH, TRACK_LENGTH } from "./layout.js";
 
 const DEEP_VERGE = 130;
-
-function placeAll(canvas, parts, x) {
-  for (let i = 0; i < parts.length; i++) place(canvas, parts[i], x);
-}
 
 /** An endless row of `parts`, `spacing` apart and `reach` wide either side, slid left by `slide`. */
 function drawRow(canvas, width, parts, y, scale, slide, spacing, reach) {
@@ -22,7 +18,7 @@ function drawRow(canvas, width, parts, y, scale, slide, spacing, reach) {
 function drawDistance(canvas, world, art) {
   const { width, time, tiltX, tiltY, parallax } = world;
   const { sun, mountains, hills } = world.layout;
-  placeAll(canvas, art.sky, 0);
+  placeAll(canvas, art.sky);
   drawRow(
     canvas,
     width,

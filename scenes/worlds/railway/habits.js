@@ -26,7 +26,7 @@ export function createTravellers(seed, { balloon, train, verge }) {
     facing: -1,
   };
   return {
-    engine: createActor(seed * 31, {}),
+    engine: createActor(seed * 31),
     driver: createActor(seed * 31 + 1, { x: -62, y: -104, scale: 0.88 }),
     balloonist: createActor(seed * 31 + 2, { home: balloon, scale: balloon.scale }),
     passengers: SEATS.map((seat, index) => createActor(seed * 31 + 3 + index, seat)),

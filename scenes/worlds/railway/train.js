@@ -25,6 +25,7 @@ const BRASS = volume("#FFEB8F", "#F5AE2E");
 const IRON = "#343A6B";
 const BLUE = linear(["#74AAFA", "#5088EC"]);
 const STEEL = "#EEF2FC";
+const SPOKE = "#FFB59E";
 const STEAM = volume("#FFFFFF", "#DEE6FA");
 const LIVERIES = [
   ["#6FA8FF", "#3F68DA"],
@@ -32,11 +33,11 @@ const LIVERIES = [
   ["#C79AFA", "#8B5CD8"],
 ];
 
-function wheel(radius, spokes, colour) {
+function wheel(radius, spokes) {
   return [
     circle(0, 0, radius, "#E8485A"),
-    circle(0, 0, radius * 0.78, "#D9506A", { stroke: colour, strokeWidth: radius * 0.17 }),
-    around(spokes, () => line(`M0 0H${radius * 0.74}`, colour, radius * 0.15)),
+    circle(0, 0, radius * 0.78, "#D9506A", { stroke: SPOKE, strokeWidth: radius * 0.17 }),
+    around(spokes, () => line(`M0 0H${radius * 0.74}`, SPOKE, radius * 0.15)),
     circle(0, 0, radius * 0.26, "#FFD95E"),
   ];
 }
@@ -120,8 +121,8 @@ export function trainArt() {
     cab: rect(-110, -194, 94, 92, linear(["#F5B877", "#FFEBC0"])),
     engine: engine(),
     wagons: WAGONS.map(wagon),
-    drivingWheel: part(wheel(DRIVING_WHEELS.radius, 8, "#FFB59E")),
-    smallWheel: part(wheel(SMALL_WHEEL_RADIUS, 5, "#FFB59E")),
+    drivingWheel: part(wheel(DRIVING_WHEELS.radius, 8)),
+    smallWheel: part(wheel(SMALL_WHEEL_RADIUS, 5)),
     couplingRod: rod(DRIVING_WHEELS.front - DRIVING_WHEELS.rear, "#FFD95E"),
     connectingRod: rod(PISTON.rod, STEEL),
     pistonRod: line("M0 0H46", "#C3CCE8", 5),

@@ -1,4 +1,3 @@
-// Each is [x, y, size] as shares of the screen, and a colour.
 import { sparkle, star } from "../../../art/scenery.js";
 import {
   circle,
@@ -15,6 +14,7 @@ import {
 } from "../../../kit/shapes.js";
 import { halo, OVERHANG, scatter, skyDownTo } from "../../sketching.js";
 
+// Each is [x, y, size] as shares of the screen, and a colour.
 const NEBULA = [
   [0.12, 0.72, 0.62, "#1FA8C4"],
   [0.5, 0.48, 0.7, "#6A3CD8"],

@@ -55,6 +55,7 @@ export function step(world, dt) {
   stepActor(world.astronaut, dt);
   stepActor(world.saucer, dt);
   stepActor(world.rocket, dt);
+  stepActor(world.comet, dt);
   for (let i = 0; i < world.moonlings.length; i++) stepActor(world.moonlings[i], dt);
   stepStory(world, dt);
   stepParticles(world.exhaust, dt);

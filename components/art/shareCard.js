@@ -1,5 +1,5 @@
 import { heart } from "../../scenes/art/scenery.js";
-import { circle, glow, group, linear, part, path, rect, repeat } from "../../scenes/kit/shapes.js";
+import { around, circle, glow, group, linear, part, path, rect } from "../../scenes/kit/shapes.js";
 import { CORAL, SUNSHINE } from "../../theme/index.js";
 import { badge } from "./badges/index.js";
 import { sparkleAt, starAt } from "./decorations.js";
@@ -27,7 +27,7 @@ export function shareCardArt(milestone) {
     rect(0, 0, 360, 260, linear(SKIES[milestone.kind])),
     group(
       { x: 180, y: 116 },
-      repeat(14, (index) => group({ rotate: (index * 360) / 14 }, ray)),
+      around(14, () => ray),
     ),
     circle(180, 116, 150, glow("#FFFFFF"), { opacity: 0.75 }),
     starAt(44, 58, 15, SUNSHINE, -14),

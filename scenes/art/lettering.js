@@ -110,9 +110,3 @@ export function word(text, height, colour, weight = WEIGHT) {
   });
   return group({ scale: height / CAP_HEIGHT }, letters);
 }
-
-/** One character, placed as `word` places it: a capital or digit is centred on the origin. */
-export function glyph(character, height, colour, weight = WEIGHT) {
-  if (!GLYPHS[character]) throw new Error(`The alphabet has no "${character}"`);
-  return word(character, height, colour, weight);
-}

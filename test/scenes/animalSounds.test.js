@@ -1,6 +1,6 @@
 import { CALLS, MOUTH_RATE } from "../../data/calls.js";
 import words from "../../locales/en/animalWords.js";
-import { glyph, GLYPHS, word, wordWidth } from "../../scenes/art/lettering.js";
+import { GLYPHS, word, wordWidth } from "../../scenes/art/lettering.js";
 import * as scene from "../../scenes/interactive/animal-sounds/scene.js";
 import { BUBBLE } from "../../scenes/interactive/animal-sounds/speech.js";
 import { setWord } from "../../scenes/interactive/animal-sounds/speechArt.js";
@@ -177,8 +177,8 @@ describe("the lettering", () => {
     expect(new Set([...characters].map((character) => GLYPHS[character].data)).size).toBe(64);
   });
 
-  it("drops accents from a word, and refuses a glyph that it lacks", () => {
+  it("drops accents from a word, and leaves a space for a glyph that it lacks", () => {
     expect(word("Mäh!", 30, "#000000")).toEqual(word("Mah!", 30, "#000000"));
-    expect(() => glyph("?", 30, "#000000")).toThrow('no "?"');
+    expect(word("a?b", 30, "#000000")).toEqual(word("a b", 30, "#000000"));
   });
 });

@@ -12,7 +12,7 @@ import {
   soft,
   volume,
 } from "../../../scenes/kit/shapes.js";
-import { around, at, scatter, tilted, WHITE, YELLOW } from "./motifs.js";
+import { at, scatter, tilted, wheel, WHITE, YELLOW } from "./motifs.js";
 
 const FIRST_RANK_WITH = {
   studs: 1,
@@ -61,7 +61,7 @@ export const FRAMES = {
       [43, -64],
       [64, -43],
     ],
-    scallops: (enamel) => around(18, scallop(80, 15, enamel)),
+    scallops: (enamel) => wheel(18, scallop(80, 15, enamel)),
   },
   sun: {
     shape: polygon(8, 0.5, 1.065),
@@ -71,7 +71,7 @@ export const FRAMES = {
       [43, -64],
       [64, -43],
     ],
-    scallops: (enamel) => around(16, ray(96, enamel)),
+    scallops: (enamel) => wheel(16, ray(96, enamel)),
   },
   hexagon: {
     shape: polygon(6, 0, 1.115),
@@ -82,7 +82,7 @@ export const FRAMES = {
       [65, -48],
     ],
     scallops: (enamel) =>
-      around(6, mirrored(tilted(20, scallop(78, 14, enamel))), scallop(84, 14, enamel)),
+      wheel(6, mirrored(tilted(20, scallop(78, 14, enamel))), scallop(84, 14, enamel)),
   },
   shield: {
     shape: scalable(

@@ -18,7 +18,7 @@ import {
 } from "../../../scenes/kit/shapes.js";
 import { sealHead } from "../mascot.js";
 import {
-  around,
+  wheel,
   at,
   beams,
   clouds,
@@ -64,8 +64,8 @@ const daisies = (...spots) => scatter(flower(WHITE), ...spots);
 const blossom = (count, tip, base, mood) => {
   const petal = (fill) => ellipse(0, -31, 104 / count, 17, fill);
   return [
-    tilted(180 / count, around(count, petal(base))),
-    around(count, petal(linear([[0.2, tip], base]))),
+    tilted(180 / count, wheel(count, petal(base))),
+    wheel(count, petal(linear([[0.2, tip], base]))),
     circle(0, 1.5, 26, "#8C3A5233"),
     circle(0, 0, 25, YELLOW),
     face(0, -2, 0.8, mood),

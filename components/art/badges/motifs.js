@@ -2,6 +2,7 @@
 import { cheeks, eyes, INK, smile } from "../../../scenes/art/face.js";
 import { cloud, sparkle } from "../../../scenes/art/scenery.js";
 import {
+  around,
   circle,
   ellipse,
   glow,
@@ -12,7 +13,6 @@ import {
   part,
   path,
   rect,
-  repeat,
   volume,
 } from "../../../scenes/kit/shapes.js";
 
@@ -29,8 +29,7 @@ export const at = (x, y, scale, ...children) => group({ x, y, scale }, children)
 export const tilted = (rotate, ...children) => group({ rotate }, children);
 
 /** `count` copies of the children, turned evenly about the origin. */
-export const around = (count, ...children) =>
-  repeat(count, (index) => tilted((index * 360) / count, children));
+export const wheel = (count, ...children) => around(count, () => children);
 
 /** A copy of `thing` at each [x, y, scale, rotate]. */
 export const scatter = (thing, ...spots) =>
@@ -44,7 +43,7 @@ export const halo = (x, y, radius, colour, opacity = 0.8) =>
 export const shine = (x, y, radius, rotate = -40) =>
   ellipse(x, y, radius, radius * 0.45, WHITE, { rotate, opacity: 0.6 });
 
-export const beams = (colour) => around(12, path("M0 0L-16-120H16Z", colour));
+export const beams = (colour) => wheel(12, path("M0 0L-16-120H16Z", colour));
 
 export const glints = (...spots) => scatter(sparkle(6, WHITE), ...spots);
 

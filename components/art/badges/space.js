@@ -16,7 +16,7 @@ import {
 } from "../../../scenes/kit/shapes.js";
 import { sealHead } from "../mascot.js";
 import {
-  around,
+  wheel,
   at,
   beams,
   CORAL,
@@ -148,7 +148,7 @@ const superstar = () => ({
   inside: [
     rect(-84, -84, 168, 168, radial([[0.25, "#F06BC0"], [0.6, "#7A35D1"], "#2B1F8C"])),
     beams("#FFFFFF2B"),
-    tilted(36, around(5, glints([0, -55, 1.3]))),
+    tilted(36, wheel(5, glints([0, -55, 1.3]))),
   ],
   raised: at(0, 1, 1.1, smilingStar("delighted")),
 });

@@ -14,7 +14,7 @@ import {
   soft,
 } from "../../../scenes/kit/shapes.js";
 import {
-  around,
+  wheel,
   at,
   clouds,
   CORAL,
@@ -36,7 +36,7 @@ const DISC = [circle(0, 0, 36, YELLOW), shine(-17, -22, 8)];
 
 /** About 112 wide, without a face. */
 function sun(rays) {
-  const ray = (reach, fill) => around(rays, soft(`M-7-35L0-${reach}L7-35Z`, fill, 7));
+  const ray = (reach, fill) => wheel(rays, soft(`M-7-35L0-${reach}L7-35Z`, fill, 7));
   return [
     halo(0, 0, 70, WHITE, 0.7),
     tilted(180 / rays, ray(46, "#FFCB45")),

@@ -1,13 +1,13 @@
 import { createTurns } from "../../rules/turns.js";
 import { MIGRATIONS } from "./migrations.js";
-import { DELETE_EVERYTHING, deleteRows, putRows, SELECT_EVERYTHING } from "./queries.js";
+import { DELETE_EVERYTHING, SAVE, SELECT_EVERYTHING, TRIGGERS } from "./queries.js";
 
 export const DATABASE_NAME = "liftling.db";
 
 // Widgets read this file too. With a rollback journal an idle connection holds no lock, and iOS
 // ends an app that is suspended while holding one in a shared folder.
-const PRAGMAS =
-  "PRAGMA busy_timeout = 3000; PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON;";
+const PRAGMAS = `PRAGMA busy_timeout = 3000; PRAGMA journal_mode = DELETE;
+  PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
 
 async function migrate(connection) {
   const { user_version: version } = await connection.getFirstAsync("PRAGMA user_version");
@@ -26,12 +26,15 @@ async function migrate(connection) {
 export function createDatabase({ sqlite, directory, guard }) {
   const inTurn = createTurns();
   let connection = null;
+  let saving = null;
 
   const job = (work) => (argument) => inTurn(() => guard(() => work(argument)));
 
   async function close() {
     const closing = connection;
-    connection = null;
+    // Finalising frees a statement, and then reports its last failure once more.
+    await saving?.finalizeAsync().catch(() => {});
+    connection = saving = null;
     await closing?.closeAsync();
   }
 
@@ -42,24 +45,20 @@ export function createDatabase({ sqlite, directory, guard }) {
       connection = await sqlite.openDatabaseAsync(DATABASE_NAME, {}, directory);
       await connection.execAsync(PRAGMAS);
       await migrate(connection);
+      for (const statement of TRIGGERS) await connection.runAsync(statement);
+      saving = await connection.prepareAsync(SAVE);
       const tables = Object.entries(await connection.getFirstAsync(SELECT_EVERYTHING));
       return Object.fromEntries(tables.map(([name, rows]) => [name, JSON.parse(rows)]));
     }),
 
-    /** Applies every change ({ table, remove, put }) or none. */
+    /** Applies every change ({ table, remove, put }, one to a table) or none. */
     write: job((changes) =>
-      connection.withTransactionAsync(async () => {
-        for (const { table, remove, put } of changes) {
-          if (remove.length > 0)
-            await connection.runAsync(deleteRows(table), JSON.stringify(remove));
-          if (put.length > 0) await connection.runAsync(putRows(table), JSON.stringify(put));
-        }
-      }),
+      saving.executeAsync(
+        JSON.stringify(Object.fromEntries(changes.map((change) => [change.table, change]))),
+      ),
     ),
 
-    empty: job(() =>
-      connection.withTransactionAsync(() => connection.execAsync(DELETE_EVERYTHING)),
-    ),
+    empty: job(() => connection.execAsync(DELETE_EVERYTHING)),
 
     vacuum: job(() => connection.execAsync("VACUUM")),
 

@@ -35,20 +35,26 @@ function selectRows([name, { columns, flags, order }]) {
 /** One row, with a JSON array for each table. */
 export const SELECT_EVERYTHING = `SELECT ${Object.entries(TABLES).map(selectRows).join(", ")}`;
 
-export const DELETE_EVERYTHING = Object.keys(TABLES)
-  .map((name) => `DELETE FROM ${name};`)
-  .join(" ");
-
-/** Takes a JSON array of rows. */
-export function putRows(name) {
-  const { columns } = TABLES[name];
+function changeRows([name, { key, columns }]) {
+  const rows = (list) => `json_each(NEW.changes, '$.${name}.${list}')`;
   const values = columns.map((column) => `value ->> '${column}'`);
-  return `INSERT OR REPLACE INTO ${name} (${columns.join(", ")})
-    SELECT ${values.join(", ")} FROM json_each(?)`;
+  return `DELETE FROM ${name} WHERE ${key} IN (SELECT value ->> '${key}' FROM ${rows("remove")});
+    INSERT OR REPLACE INTO ${name} (${columns.join(", ")})
+    SELECT ${values.join(", ")} FROM ${rows("put")};`;
 }
 
-/** Takes a JSON array of rows. */
-export function deleteRows(name) {
-  const { key } = TABLES[name];
-  return `DELETE FROM ${name} WHERE ${key} IN (SELECT value ->> '${key}' FROM json_each(?))`;
-}
+const trigger = (event, statementsFor) =>
+  `CREATE TEMP TRIGGER IF NOT EXISTS on${event} INSTEAD OF ${event} ON everything
+    BEGIN ${Object.entries(TABLES).map(statementsFor).join(" ")} END`;
+
+// These make a change to any number of tables one statement. It is stored whole or not at all, and
+// never holds the file locked while it waits for JavaScript. None of them is kept in the file.
+export const TRIGGERS = [
+  "CREATE TEMP VIEW IF NOT EXISTS everything AS SELECT NULL AS changes",
+  trigger("INSERT", changeRows),
+  trigger("DELETE", ([name]) => `DELETE FROM ${name};`),
+];
+
+/** Takes a JSON object with { remove, put } for each table that changes. */
+export const SAVE = "INSERT INTO everything VALUES (?)";
+export const DELETE_EVERYTHING = "DELETE FROM everything";

@@ -9,7 +9,7 @@ import { withGoalChange } from "../../rules/goal.js";
 import { currentStreak } from "../../rules/streak.js";
 import { summariseDays, summaryOf } from "../../rules/summaries.js";
 import { MIGRATIONS } from "../../services/database/migrations.js";
-import { DELETE_EVERYTHING, putRows } from "../../services/database/queries.js";
+import { DELETE_EVERYTHING, SAVE, TRIGGERS } from "../../services/database/queries.js";
 import { readSource } from "./sources.js";
 
 const TODAY_SQL = readSource("today.sql");
@@ -29,15 +29,15 @@ let database;
 beforeAll(async () => {
   const wasmBinary = readFileSync(require.resolve("sql.js/dist/sql-wasm.wasm"));
   database = new (await initSqlJs({ wasmBinary })).Database();
-  MIGRATIONS.forEach((migration) => database.exec(migration));
+  [...MIGRATIONS, ...TRIGGERS].forEach((sql) => database.exec(sql));
 });
 
 afterAll(() => database.close());
 
 function fill(tables) {
   database.exec(`PRAGMA query_only = OFF; ${DELETE_EVERYTHING}`);
-  for (const [table, rows] of Object.entries({ settings: [SETTINGS], ...tables })) {
-    database.run(putRows(table), [JSON.stringify(rows)]);
+  for (const [table, put] of Object.entries({ settings: [SETTINGS], ...tables })) {
+    database.run(SAVE, [JSON.stringify({ [table]: { put } })]);
   }
   database.exec("PRAGMA query_only = ON");
 }

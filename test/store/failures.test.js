@@ -1,3 +1,4 @@
+import { SAVE } from "../../services/database/queries.js";
 import { selectStatus, selectToast } from "../../store/selectors.js";
 import { enterBackground, enterForeground } from "../../store/thunks/lifecycle.js";
 import { exportCsv, openSystemSettings, shareMilestoneCard } from "../../store/thunks/outside.js";
@@ -34,31 +35,34 @@ describe("a failed write", () => {
         expect([next.records(), next.toasts()]).toEqual([app.records(), []]);
       }
       const tried = await atEachStep({ arrange, act, check, fault: failure, only: STATEMENTS });
-      expect(tried).toEqual(expect.arrayContaining(["BEGIN", "COMMIT"]));
+      expect(tried).toContain(SAVE);
     },
   );
 
   test("is tried again on leaving the app", async () => {
     const app = await appInUse();
-    app.device.at(/COMMIT/, failure);
+    app.device.at(/^INSERT/, failure);
     await app.run(addSession(app, "2027-01-06", 90));
     app.device.mend();
     await app.run(enterBackground());
     expect(lengthsIn(await app.relaunch())).toEqual([60, 90]);
   });
 
-  test("whose rollback fails too does not jam the saves for good", async () => {
+  test("that SQLite refuses half-way stores none of it, and does not jam the saves", async () => {
     const app = await appInUse();
-    app.device.at(/COMMIT|ROLLBACK/, failure);
-    await app.run(addSession(app, "2027-01-06", 90));
-    app.device.mend();
-    await app.run(toggleFavourite("ocean"), enterBackground());
-    expect(lengthsIn(await app.relaunch())).toEqual([60, 90]);
+    const { query } = app.device.file;
+    query("CREATE TRIGGER refusal BEFORE INSERT ON unlocks BEGIN SELECT RAISE(ABORT, 'full'); END");
+    await app.run(addSession(app, "2027-01-06", 900));
+    expect(app.toasts()).toContain("saveFailed");
+    expect(query("SELECT durationSec FROM sessions")).toEqual([{ durationSec: 60 }]);
+    query("DROP TRIGGER refusal");
+    await app.run(toggleFavourite("ocean"));
+    expect(lengthsIn(await app.relaunch())).toEqual([60, 900]);
   });
 
   test("does not bring back a session that was deleted before the retry", async () => {
     const app = await appInUse();
-    app.device.at(/COMMIT/, failure);
+    app.device.at(/^INSERT/, failure);
     await app.run(addSession(app, "2027-01-06", 90));
     app.device.mend();
     await app.run(deleteSession("2027-01-06 07:00"));
@@ -67,7 +71,7 @@ describe("a failed write", () => {
 
   test("is mentioned at the start and end of a session, and not at each checkpoint", async () => {
     const app = await appInUse();
-    app.device.at(/COMMIT/, failure);
+    app.device.at(/^INSERT/, failure);
     await app.run(playScene("dots"));
     await watch(app, 30);
     expect(app.toasts()).toEqual(["saveFailed"]);
@@ -78,7 +82,7 @@ describe("a failed write", () => {
 
 test("changes made during a slow write follow it", async () => {
   const app = await appInUse();
-  const finish = app.device.delay(/COMMIT/);
+  const finish = app.device.delay(/^INSERT/);
   await app.run(addSession(app, "2027-01-06", 90));
   await app.run(addSession(app, "2027-01-06", 120), deleteSession("2027-01-05 07:00"));
   await finish();

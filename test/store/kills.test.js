@@ -117,5 +117,6 @@ test("an import leaves no record without a file, and no file without a record", 
   expect(outcomes).toEqual([
     { shown: [], files: [] },
     { shown: ["mum"], files: ["mum"] },
+    { shown: ["mum", "dad"], files: ["mum", "dad"] },
   ]);
 });

@@ -101,7 +101,7 @@ test("a file that could not be removed goes at the next launch", async () => {
 });
 
 test("photos whose records could not be written are written with the next save", async () => {
-  device.at(/INTO photos/, failure);
+  device.at(/^INSERT/, failure);
   await pickPhotos(app, "mum", "dad");
   expect([shownIn(app), app.select(selectToast).key]).toEqual([["mum", "dad"], "saveFailed"]);
   device.mend();

@@ -28,6 +28,10 @@ export async function createDatabaseFile(contents) {
     const connection = {
       runAsync,
       getFirstAsync: async (sql) => (await runAsync(sql))[0] ?? null,
+      prepareAsync: async (sql) => ({
+        executeAsync: (...parameters) => runAsync(sql, ...parameters),
+        async finalizeAsync() {},
+      }),
       closeAsync: async () => void connections--,
       async execAsync(script) {
         for (const sql of script.split(";")) if (sql.trim()) await runAsync(sql);

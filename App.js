@@ -10,7 +10,6 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { Provider, useSelector } from "react-redux";
 
 import { ServicesContext } from "./components/ServicesContext.js";
-import { ICON_FONT } from "./components/ui/Icon.js";
 import Toast from "./components/ui/Toast.js";
 import useAppLifecycle from "./components/useAppLifecycle.js";
 import RootNavigator from "./navigation/RootNavigator.js";
@@ -29,7 +28,7 @@ function OpenApp() {
 
 function Shell() {
   const status = useSelector(selectStatus);
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const waiting = status === "opening" || !(fontsLoaded || fontError);
 
   useEffect(() => {

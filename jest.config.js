@@ -7,6 +7,7 @@ const TRANSFORMED = [
   "@expo",
   "@shopify/react-native-skia",
   "@gorhom",
+  "@iconify-icons",
   "@reduxjs",
   "react-redux",
   "immer",

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -10,50 +11,48 @@ import { selectUnseenCount } from "../store/selectors.js";
 import { centred, makeStyles, radius, spacing, TAB_BAR_HEIGHT, TARGET } from "../theme/index.js";
 
 const ICONS = {
-  Home: "home",
-  Scenes: "color-palette",
-  History: "stats-chart",
-  Milestones: "ribbon",
-  Settings: "settings",
+  Home: ["home", "home-outline"],
+  Scenes: ["color-palette", "color-palette-outline"],
+  History: ["stats-chart", "stats-chart-outline"],
+  Milestones: ["ribbon", "ribbon-outline"],
+  Settings: ["settings", "settings-outline"],
 };
 
-export default function PillTabBar({ state, navigation }) {
+const Tab = memo(function Tab({ name, active, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unseen = useSelector(selectUnseenCount);
+  const unseen = useSelector((state) => (name === "Milestones" ? selectUnseenCount(state) : 0));
+  const tone = active ? "accent" : "muted";
+  const label = t(`tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      label={unseen > 0 ? t("tabs.withNews", { label, unseen }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={ICONS[name][active ? 0 : 1]} size={23} tone={tone} />
+        {unseen > 0 && <View style={styles.news} />}
+      </View>
+      <Text variant="tiny" tone={tone} largestScale={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export default function PillTabBar({ state, navigation }) {
+  const styles = useStyles();
   return (
     <View style={[styles.lane, { bottom: useBottomGap() }]}>
       <View role="tablist" style={styles.pill}>
-        {state.routes.map(({ key, name }, index) => {
-          const active = index === state.index;
-          const tone = active ? "accent" : "muted";
-          const label = t(`tabs.${name}`);
-          const hasNews = name === "Milestones" && unseen > 0;
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={active}
-              label={hasNews ? t("tabs.withNews", { label, unseen }) : label}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View>
-                <Icon
-                  name={active ? ICONS[name] : `${ICONS[name]}-outline`}
-                  size={23}
-                  tone={tone}
-                />
-                {hasNews && <View style={styles.news} />}
-              </View>
-              <Text variant="tiny" tone={tone} largestScale={1}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab key={key} name={name} active={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

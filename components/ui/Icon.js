@@ -1,10 +1,29 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { parse, Svg } from "react-native-svg";
 
 import { usePalette } from "../../theme/index.js";
+import { ICONS } from "./icons.js";
 
-export const ICON_FONT = Ionicons.font;
+const shapes = {};
 
-export default function Icon({ name, size = 22, tone = "muted", colour }) {
+function Icon({ name, size = 22, tone = "muted", colour }) {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={colour ?? palette[tone]} />;
+  shapes[name] ??= parse(`<svg>${ICONS[name].default.body}</svg>`).children;
+  return (
+    <Svg
+      aria-hidden
+      viewBox="0 0 512 512"
+      width={size}
+      height={size}
+      color={colour ?? palette[tone]}
+      style={styles.icon}
+    >
+      {shapes[name]}
+    </Svg>
+  );
 }
+
+export default memo(Icon);
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: "none" } });

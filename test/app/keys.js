@@ -1,4 +1,4 @@
-// Reads the shipped source for the translation keys that it asks for.
+// Reads the shipped source for the translation keys and icons that it asks for.
 import { join } from "node:path";
 
 import { parseSync, types } from "@babel/core";
@@ -22,10 +22,11 @@ function textsOf(node) {
   return [node.quasis?.map(({ value }) => value.cooked).join("*") ?? "*"];
 }
 
-const CALLS = FOLDERS.flatMap((folder) => filesUnder(join(ROOT, folder)))
+export const SOURCES = FOLDERS.flatMap((folder) => filesUnder(join(ROOT, folder)))
   .concat(join(ROOT, "App.js"))
-  .map((file) => readText(file))
-  .filter((code) => /\b(t|showToast)\(/.test(code))
+  .map((file) => readText(file));
+
+const CALLS = SOURCES.filter((code) => /\b(t|showToast)\(/.test(code))
   .flatMap(nodesIn)
   .filter(({ type }) => type === "CallExpression");
 

@@ -7,9 +7,11 @@ export const starAt = (x, y, radius, colour, rotate) =>
   group({ x, y, rotate }, star(radius, colour));
 export const sparkleAt = (x, y, radius, colour) => group({ x, y }, sparkle(radius, colour));
 
+const CLOUD_REACH = 60;
+
 export const PAGE_SKY_BOX = [-900, 0, 1800, 760];
 
-export function pageSky(colour) {
+export function pageSky(colour, width) {
   const puff = cloud(`${colour}D9`, `${colour}26`);
   const places = [
     [176, 96, 1.1],
@@ -20,7 +22,8 @@ export function pageSky(colour) {
     [740, 90, 1.2],
     [660, 620, 1.5],
   ];
-  return part(places.map(([x, y, scale]) => group({ x, y, scale }, puff)));
+  const inView = places.filter(([x, , scale]) => Math.abs(x) - CLOUD_REACH * scale < width / 2);
+  return part(inView.map(([x, y, scale]) => group({ x, y, scale }, puff)));
 }
 
 export const PORTRAIT_BOX = [-180, -168, 360, 338];

@@ -1,5 +1,5 @@
 import { memo, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { cover, usePalette } from "../../theme/index.js";
 import { pageSky, PAGE_SKY_BOX } from "../art/decorations.js";
@@ -8,7 +8,8 @@ import Drawing from "../art/Drawing.js";
 /** Faint clouds behind a page. A phone shows the middle of them, and a wide window the rest. */
 function SkyBackdrop() {
   const { cloud } = usePalette();
-  const art = useMemo(() => pageSky(cloud), [cloud]);
+  const { width } = useWindowDimensions();
+  const art = useMemo(() => pageSky(cloud, width), [cloud, width]);
   return (
     <View style={styles.sky}>
       <Drawing art={art} box={PAGE_SKY_BOX} width={PAGE_SKY_BOX[2]} />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -21,7 +21,8 @@ const familyOf = ({ kind }) => (kind === "dayMinutes" ? "special" : kind);
 export default function MilestonesScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const milestones = useSelector(selectMilestones);
+  // Marking them as seen must not hold up the tab that the parent is going to.
+  const milestones = useDeferredValue(useSelector(selectMilestones));
   const standing = useSelector(selectStanding);
   const unlocked = useSelector(selectUnlocks).length;
   const columns = Math.min(useColumns(105), 4);

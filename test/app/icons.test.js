@@ -5,8 +5,18 @@ import { ICONS } from "../../components/ui/icons.js";
 import { SOURCES } from "./keys.js";
 
 const ICON_SET = dirname(require.resolve("@iconify-icons/ion/add"));
-// Roles, tints and modes that happen to share a name with an icon.
-const NAMESAKES = ["body", "checkbox", "radio", "rose", "time", "timer", "today"];
+// Roles, tints, modes and ornaments that happen to share a name with an icon.
+const NAMESAKES = [
+  "body",
+  "checkbox",
+  "radio",
+  "rose",
+  "sparkles",
+  "switch",
+  "time",
+  "timer",
+  "today",
+];
 
 test("the bundled icons are exactly those that the code names", () => {
   const named = SOURCES.filter((code) => !code.includes("@iconify-icons"))

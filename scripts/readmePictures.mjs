@@ -23,6 +23,6 @@ async function gather(file, sources, width, height) {
 }
 
 const screens = SCREENS.map((name) => `screenshots/phone-light/${name}.png`);
-const thumbnails = SCENES.map(({ id }) => `assets/thumbnails/${id}.webp`);
+const thumbnails = SCENES.map(({ id }) => `assets/thumbnails/${id}.avif`);
 await gather("docs/screens.webp", screens, 300, 649);
 await gather("docs/scenes.webp", thumbnails, 225, 169);

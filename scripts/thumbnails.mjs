@@ -16,15 +16,17 @@ const BADGE_UNITS = 200;
 const BADGE_PIXELS = 264;
 const LOCKED_PIXELS = 176;
 const LOCKED_TINT = "#93A7CF";
+const AVIF = { quality: 38, effort: 7 };
+// Android's own decoder drops the transparency of an AVIF, which badges need.
 const WEBP = { quality: 76, alphaQuality: 50, effort: 6, smartSubsample: true };
 
 const Skia = await loadSkia();
 
-async function writeFolder(folder, constant, pictures) {
+async function writeFolder(folder, constant, type, pictures) {
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
-  await Promise.all(pictures.map(([name, picture]) => picture.toFile(`${folder}/${name}.webp`)));
-  const entries = pictures.map(([name]) => `"${name}": require("./${name}.webp"),`);
+  await Promise.all(pictures.map(([name, picture]) => picture.toFile(`${folder}/${name}.${type}`)));
+  const entries = pictures.map(([name]) => `"${name}": require("./${name}.${type}"),`);
   const source = `// Made by npm run thumbnails.\nexport const ${constant} = {${entries.join("\n")}};`;
   await writeFile(`${folder}/index.js`, await format(source, { parser: "babel", printWidth: 100 }));
 }
@@ -32,9 +34,9 @@ async function writeFolder(folder, constant, pictures) {
 const thumbnails = [];
 for (const { id } of SCENES) {
   const frame = frameOf(Skia, await loadScene(id), { screen: THUMBNAIL, scale: 2, at: POSES[id] });
-  thumbnails.push([id, sharp(frame).resize(THUMBNAIL.width).webp(WEBP)]);
+  thumbnails.push([id, sharp(frame).resize(THUMBNAIL.width).avif(AVIF)]);
 }
-await writeFolder("assets/thumbnails", "THUMBNAILS", thumbnails);
+await writeFolder("assets/thumbnails", "THUMBNAILS", "avif", thumbnails);
 
 const badges = MILESTONES.flatMap((milestone) => {
   const medal = squareOf(Skia, badge(milestone), BADGE_UNITS, BADGE_PIXELS * 2);
@@ -45,4 +47,4 @@ const badges = MILESTONES.flatMap((milestone) => {
     [`${milestone.id}-locked`, locked.webp({ ...WEBP, quality: 50, alphaQuality: 20 })],
   ];
 });
-await writeFolder("assets/badges", "BADGES", badges);
+await writeFolder("assets/badges", "BADGES", "webp", badges);

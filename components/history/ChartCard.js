@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -26,7 +26,7 @@ const STEPS = { ArrowLeft: -1, ArrowRight: 1, decrement: -1, increment: 1 };
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
 // The chart library loads only when this renders, and the figures need not wait for it.
-const LazyChart = (props) => <DailyChart {...props} />;
+const LazyChart = (props) => <DailyChart {...useDeferredValue(props)} />;
 
 function Tick(props) {
   return <Text variant="tiny" tone="muted" largestScale={1} {...props} />;

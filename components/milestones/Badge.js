@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
+import { memo } from "react";
 
 import { BADGES } from "../../assets/badges/index.js";
 import { usePalette } from "../../theme/index.js";
 
-export default function Badge({ milestone, locked, size }) {
+function Badge({ milestone, locked, size }) {
   const { dark } = usePalette();
   const source = BADGES[locked ? `${milestone.id}-locked` : milestone.id];
   const opacity = locked ? (dark ? 0.32 : 0.6) : 1;
@@ -16,3 +17,5 @@ export default function Badge({ milestone, locked, size }) {
     />
   );
 }
+
+export default memo(Badge);

@@ -9,6 +9,7 @@ import TrendsSection from "../../components/history/TrendsSection.js";
 import StartButton from "../../components/home/StartButton.js";
 import Button from "../../components/ui/Button.js";
 import EmptyState from "../../components/ui/EmptyState.js";
+import Later from "../../components/ui/Later.js";
 import Screen from "../../components/ui/Screen.js";
 import Segments from "../../components/ui/Segments.js";
 import TabTitle from "../../components/ui/TabTitle.js";
@@ -68,7 +69,14 @@ export default function HistoryScreen({ navigation }) {
     <Screen
       inTabs
       footer={<Button {...add} />}
-      list={{ data: rows, renderItem, keyExtractor, initialNumToRender: 4, windowSize: 5 }}
+      list={{
+        data: rows,
+        renderItem,
+        keyExtractor,
+        initialNumToRender: 4,
+        windowSize: 5,
+        strictMode: true,
+      }}
     >
       {title}
       <Segments
@@ -78,7 +86,9 @@ export default function HistoryScreen({ navigation }) {
         onChange={setDays}
       />
       <ChartCard days={days} />
-      <TrendsSection days={days} />
+      <Later>
+        <TrendsSection days={days} />
+      </Later>
     </Screen>
   );
 }

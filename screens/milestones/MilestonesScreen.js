@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useDeferredValue } from "react";
+import { memo, useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -10,7 +10,7 @@ import ProgressBar from "../../components/ui/ProgressBar.js";
 import Screen from "../../components/ui/Screen.js";
 import Section from "../../components/ui/Section.js";
 import TabTitle from "../../components/ui/TabTitle.js";
-import { selectMilestones, selectStanding, selectUnlocks } from "../../store/selectors.js";
+import { selectMilestones, selectStanding } from "../../store/selectors.js";
 import { milestonesSeen } from "../../store/slices/records.js";
 import { spacing } from "../../theme/index.js";
 
@@ -18,18 +18,12 @@ const FAMILIES = ["sessions", "streak", "totalMinutes", "special"];
 
 const familyOf = ({ kind }) => (kind === "dayMinutes" ? "special" : kind);
 
-export default function MilestonesScreen({ navigation }) {
+const Collection = memo(function Collection({ milestones, navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  // Marking them as seen must not hold up the tab that the parent is going to.
-  const milestones = useDeferredValue(useSelector(selectMilestones));
   const standing = useSelector(selectStanding);
-  const unlocked = useSelector(selectUnlocks).length;
+  const unlocked = milestones.filter(({ unlock }) => unlock).length;
   const columns = Math.min(useColumns(105), 4);
   const open = useCallback((id) => navigation.navigate("MilestoneCard", { id }), [navigation]);
-
-  // New ones keep their mark until the parent leaves this tab.
-  useFocusEffect(useCallback(() => () => dispatch(milestonesSeen()), [dispatch]));
 
   return (
     <Screen inTabs readOnly={unlocked === 0}>
@@ -58,4 +52,12 @@ export default function MilestonesScreen({ navigation }) {
       ))}
     </Screen>
   );
+});
+
+/** New ones keep their mark until the parent leaves, and losing it does not hold up the next tab. */
+export default function MilestonesScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const milestones = useDeferredValue(useSelector(selectMilestones));
+  useFocusEffect(useCallback(() => () => dispatch(milestonesSeen()), [dispatch]));
+  return <Collection milestones={milestones} navigation={navigation} />;
 }

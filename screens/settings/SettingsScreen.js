@@ -49,10 +49,10 @@ export default function SettingsScreen({ navigation }) {
           />
         </RowGroup>
       </Section>
-      <Section title={t("settings.play")}>
-        <PlaySettings />
-      </Section>
       <Later>
+        <Section title={t("settings.play")}>
+          <PlaySettings />
+        </Section>
         <Section title={t("settings.about")}>
           <RowGroup>
             <SettingsRow

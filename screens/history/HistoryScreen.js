@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from "react";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -14,7 +14,7 @@ import Screen from "../../components/ui/Screen.js";
 import Segments from "../../components/ui/Segments.js";
 import TabTitle from "../../components/ui/TabTitle.js";
 import TextButton from "../../components/ui/TextButton.js";
-import { selectTimeline } from "../../store/selectors.js";
+import { selectHasSessions, selectTimeline } from "../../store/selectors.js";
 import { exportCsv } from "../../store/thunks/outside.js";
 
 const PERIODS = [7, 30];
@@ -24,12 +24,10 @@ const NO_ROWS = [];
 // A row that has moved must be measured afresh, or the list loses its bearings and loads every row.
 const keyExtractor = (entry, index) => `${index}:${entry.id ?? entry.localDate}`;
 
-export default function HistoryScreen({ navigation }) {
+const History = memo(function History({ rows, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const timeline = useSelector(selectTimeline);
-  // The list starts below the fold, so it can follow the figures.
-  const rows = useDeferredValue(timeline, NO_ROWS);
+  const hasSessions = useSelector(selectHasSessions);
   const [days, setDays] = useState(PERIODS[0]);
   const edit = useCallback((id) => navigation.navigate("SessionEditor", { id }), [navigation]);
   const renderItem = useCallback(
@@ -53,7 +51,7 @@ export default function HistoryScreen({ navigation }) {
     />
   );
 
-  if (timeline.length === 0) {
+  if (!hasSessions) {
     return (
       <Screen inTabs>
         {title}
@@ -91,4 +89,10 @@ export default function HistoryScreen({ navigation }) {
       </Later>
     </Screen>
   );
+});
+
+/** The list starts below the fold, so it can follow the figures. */
+export default function HistoryScreen({ navigation }) {
+  const rows = useDeferredValue(useSelector(selectTimeline), NO_ROWS);
+  return <History rows={rows} navigation={navigation} />;
 }

@@ -2,6 +2,7 @@ import { getOrientationAsync, Orientation } from "expo-screen-orientation";
 import { Accelerometer } from "expo-sensors";
 import { Platform } from "react-native";
 
+import { bridge } from "../modules/system-bridge/index.js";
 import { createTiltFilter } from "../rules/tilt.js";
 import { attempt } from "./attempt.js";
 
@@ -15,6 +16,10 @@ const QUARTER_TURNS = {
   [Orientation.LANDSCAPE_LEFT]: 3,
 };
 
+// Android fixes its sensors' axes to a device's natural way up, which on a tablet may be landscape.
+const quarterTurns = async () =>
+  bridge.quarterTurns?.() ?? QUARTER_TURNS[await getOrientationAsync()] ?? 0;
+
 export const tilt = {
   /** Reports { x, y } until the returned function is called. The accelerometer needs no permission. */
   subscribe(listener) {
@@ -25,8 +30,7 @@ export const tilt = {
     let turns = 0;
 
     // Android has no event for a half turn, since the window keeps its size.
-    const checkFacing = () =>
-      attempt(async () => (turns = QUARTER_TURNS[await getOrientationAsync()] ?? 0));
+    const checkFacing = () => attempt(async () => (turns = await quarterTurns()));
     const checking = setInterval(checkFacing, FACING_MS);
     checkFacing();
 

@@ -65,11 +65,12 @@ describe.each(["ios", "android"])("tilt on %s", (platform) => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  async function launch(facing) {
+  async function launch(facing, SystemBridge = {}) {
     const getOrientationAsync = jest.fn(async () => facing);
     const { ExponentAccelerometer: sensor } = launchOn(platform, {
       ExponentAccelerometer: { setUpdateInterval: async () => {} },
       ExpoScreenOrientation: { getOrientationAsync },
+      SystemBridge,
     });
     const tilts = [];
     const stop = require("../../services/tilt.js").tilt.subscribe((tilt) => tilts.push(tilt));
@@ -92,6 +93,11 @@ describe.each(["ios", "android"])("tilt on %s", (platform) => {
   ])("points downhill on the screen of a phone %s", async (_, facing, rightDown, topDown) => {
     const { lean } = await launch(facing);
     expect([lean(0.5, 0), lean(0, 0.5)]).toEqual([rightDown, topDown]);
+  });
+
+  test("takes the display's own word on a tablet whose natural way up is landscape", async () => {
+    const { lean } = await launch(TOP_TO_THE_LEFT, { quarterTurns: () => 0 });
+    expect(lean(0.5, 0)).toEqual([1, 0]);
   });
 
   test("follows a half turn without waiting for an event", async () => {

@@ -20,7 +20,8 @@ export function callScene(id, screen, inputs) {
   waiting = null;
   if (found?.key === key) return found;
   found?.dispose();
-  return { key, ...prepare(Skia, loadScene(id), request) };
+  const seed = Math.floor(Math.random() * 2 ** 31);
+  return { key, ...prepare(Skia, loadScene(id), request, seed) };
 }
 
 /** Prepares a scene a slice at a time, so that it opens at once if it is called. Returns how to pause. */

@@ -60,6 +60,35 @@ test("turning the phone composes the scene afresh", async ({ page, parent }) => 
   await expect(page.getByTestId("name").getByText("M")).toBeInViewport();
 });
 
+test.describe("the scene that waits behind Start", () => {
+  test.beforeEach(async ({ page, parent }) => {
+    await parent.visit("Scenes");
+    await page.getByRole("checkbox", { name: "Favourite Just Us" }).click();
+    await page.evaluate(() => {
+      const { MakeSurface } = globalThis.CanvasKit;
+      window.fills = [];
+      globalThis.CanvasKit.MakeSurface = (...size) =>
+        window.fills.push(size) && MakeSurface(...size);
+    });
+    await parent.visit("Home");
+    await expect.poll(() => page.evaluate(() => window.fills.splice(0))).toHaveLength(1);
+  });
+
+  test("opens with its bitmap already filled", async ({ page, parent }) => {
+    await parent.press(/^Start/);
+    await expect(parent.scene("Just Us")).toBeVisible();
+    await expect.poll(async () => hasColour(await glance(page))).toBe(true);
+    expect(await page.evaluate(() => window.fills)).toEqual([]);
+  });
+
+  test("gives way to any other", async ({ page, parent }) => {
+    await parent.followLink("scene/stripes");
+    await expect(parent.scene("Stripes")).toBeVisible();
+    await expect.poll(async () => isDrawn(await glance(page))).toBe(true);
+    expect(hasColour(await glance(page))).toBe(false);
+  });
+});
+
 test("a scene that throws gives way to Bullseye, and the session goes on", async ({
   page,
   parent,

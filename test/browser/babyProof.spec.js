@@ -96,6 +96,17 @@ test("the switcher carries the session on, and closes when left alone", async ({
   await expect.poll(phone.tables).toMatchObject({ sessions: [{ sceneIds: "bullseye,dots" }] });
 });
 
+test("letting go after a whole hold brings no hint", async ({ page, parent, phone }) => {
+  await phone.putDown(await centreOf(parent.button("Switch scene")));
+  await page.clock.runFor(200);
+  await expect(page.getByText("Hold to switch")).toBeVisible();
+  await page.clock.runFor(1500);
+  await expect(parent.sheet).toBeAttached();
+  await phone.liftAll();
+  await page.clock.runFor(200);
+  await expect(page.getByText("Hold to switch")).not.toBeAttached();
+});
+
 test("the hold is taught until there is a first session", async ({ page, parent }) => {
   const lesson = page.getByText("press and hold a corner button");
   await expect(lesson).toBeVisible();

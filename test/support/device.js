@@ -129,6 +129,7 @@ export async function createDevice(databaseContents) {
       store.subscribe(() => shown.add(selectToast(store.getState())));
       const app = {
         device,
+        store,
         dispatch: store.dispatch,
         select: (selector, argument) => selector(store.getState(), argument),
         records: () => store.getState().records,

@@ -20,38 +20,73 @@ export const FIGURES = [
   { turn: -Math.PI / 4, dome: 0.4 },
 ];
 
+/** Puts `point` on the flat board, `u` squares across and `v` down from its middle. */
+function lay(point, u, v) {
+  point.u = u;
+  point.v = v;
+  point.nearness = Math.exp(-(u * u + v * v) / 2.6);
+  return point;
+}
+
+function flatStrip(strip) {
+  const points = [];
+  for (let i = 0; i < STRIP_POINTS; i++) {
+    const back = i >= POINTS_ALONG;
+    const along = (back ? STRIP_POINTS - 1 - i : i) / STEPS_A_SQUARE - REACH;
+    const across = (strip >> 1) * 2 - (back ? 2.5 : 3.5);
+    points.push(strip % 2 === 0 ? lay({}, across, along) : lay({}, along, across));
+  }
+  return points;
+}
+
 export function createBend({ width, height }) {
   // Few enough squares that a line from corner to corner crosses five light-dark pairs at most.
   const square = Math.max(132, (width + height) / 7.8);
-  return { square, dome: 0, flag: 0, whirl: 0, fan: 0, cos: 1, sin: 0 };
+  const flat = [];
+  for (let strip = 0; strip < STRIPS; strip++) flat.push(flatStrip(strip));
+  const lone = { flat: [{}], shown: [0, 0] };
+  return { square, flat, lone, dome: 0, flag: 0, whirl: 0, fan: 0, cos: 1, sin: 0 };
+}
+
+/** Writes to `shown` where on the screen each of the `flat` board's points is. */
+function bendPoints(shown, flat, { bend, time, width, height, tiltX, tiltY }) {
+  const { dome, flag, whirl, fan, cos, sin } = bend;
+  const middleX = width / 2 + tiltX * 26;
+  const middleY = height / 2 + tiltY * 26;
+  for (let i = 0; i < flat.length; i++) {
+    const { u, v, nearness } = flat[i];
+    const swollen = 1 + dome * (nearness - 0.15);
+    let x = u * swollen;
+    let y = v * swollen;
+    if (flag !== 0) {
+      x += flag * Math.sin(v * 2.6 + time * 0.9);
+      y += flag * Math.sin(u * 2.6 + time * 0.7);
+    }
+    if (whirl !== 0) {
+      const whirlCos = Math.cos(whirl * nearness);
+      const whirlSin = Math.sin(whirl * nearness);
+      const turned = x * whirlCos - y * whirlSin;
+      y = x * whirlSin + y * whirlCos;
+      x = turned;
+    }
+    if (fan !== 0) x *= Math.exp(fan * y * 2);
+    shown[i * 2] = middleX + x * cos - y * sin;
+    shown[i * 2 + 1] = middleY + x * sin + y * cos;
+  }
 }
 
 /** Moves `point` to where the board shows `u` squares across and `v` down from its middle. */
 export function locate(point, world, u, v) {
-  const { bend, time } = world;
-  const nearness = Math.exp(-(u * u + v * v) / 2.6);
-  const swollen = 1 + bend.dome * (nearness - 0.15);
-  let x = u * swollen;
-  let y = v * swollen;
-  if (bend.flag !== 0) {
-    x += bend.flag * Math.sin(v * 2.6 + time * 0.9);
-    y += bend.flag * Math.sin(u * 2.6 + time * 0.7);
-  }
-  if (bend.whirl !== 0) {
-    const cos = Math.cos(bend.whirl * nearness);
-    const sin = Math.sin(bend.whirl * nearness);
-    const turned = x * cos - y * sin;
-    y = x * sin + y * cos;
-    x = turned;
-  }
-  if (bend.fan !== 0) x *= Math.exp(bend.fan * y * 2);
-  point.x = world.width / 2 + x * bend.cos - y * bend.sin + world.tiltX * 26;
-  point.y = world.height / 2 + x * bend.sin + y * bend.cos + world.tiltY * 26;
+  const { flat, shown } = world.bend.lone;
+  lay(flat[0], u, v);
+  bendPoints(shown, flat, world);
+  point.x = shown[0];
+  point.y = shown[1];
 }
 
 /** The board is black strips down and across: where two cross, the paper shows again. */
 export function shapeBoard(world) {
-  const { bend, round, time, spot } = world;
+  const { bend, round, time } = world;
   const turn = trait(FIGURES, round, "turn") + wave(time, 0.06) * 0.06;
   bend.cos = Math.cos(turn) * bend.square;
   bend.sin = Math.sin(turn) * bend.square;
@@ -60,16 +95,5 @@ export function shapeBoard(world) {
   bend.whirl = trait(FIGURES, round, "whirl") * (1 + wave(time, 0.1) * 0.2);
   bend.fan = trait(FIGURES, round, "fan");
 
-  for (let strip = 0; strip < STRIPS; strip++) {
-    const points = world.strips[strip];
-    for (let i = 0; i < STRIP_POINTS; i++) {
-      const back = i >= POINTS_ALONG;
-      const along = (back ? STRIP_POINTS - 1 - i : i) / STEPS_A_SQUARE - REACH;
-      const across = (strip >> 1) * 2 - (back ? 2.5 : 3.5);
-      if (strip % 2 === 0) locate(spot, world, across, along);
-      else locate(spot, world, along, across);
-      points[i * 2] = spot.x;
-      points[i * 2 + 1] = spot.y;
-    }
-  }
+  for (let i = 0; i < STRIPS; i++) bendPoints(world.strips[i], bend.flat[i], world);
 }

@@ -26,4 +26,6 @@ function Icon({ name, size = 22, tone = "muted", colour }) {
 
 export default memo(Icon);
 
-const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  icon: { position: "relative", flexShrink: 0, pointerEvents: "none" },
+});

@@ -22,6 +22,11 @@ function SessionRow({ session, onPress }) {
   const what = scene
     ? t("history.scenes", { title: scene.title, count: others.length })
     : t("history.manual");
+  const picture = scene ? (
+    <SceneThumbnail sceneId={scene.id} style={styles.picture} />
+  ) : (
+    <IconDisc name="pencil" tint="lavender" size={48} />
+  );
 
   return (
     <View style={row}>
@@ -38,11 +43,7 @@ function SessionRow({ session, onPress }) {
         onPress={() => onPress(session.id)}
         style={styles.card}
       >
-        {scene ? (
-          <SceneThumbnail sceneId={scene.id} style={styles.picture} />
-        ) : (
-          <IconDisc name="pencil" tint="lavender" size={48} />
-        )}
+        {!cramped && picture}
         <View style={styles.words}>
           <Text variant="label">{formatLength(session.durationSec)}</Text>
           <Text variant="caption" tone="muted">

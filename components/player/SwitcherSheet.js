@@ -17,7 +17,7 @@ export default function SwitcherSheet({ currentId, onChoose, onClose }) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const favourites = useSelector(selectFavouriteScenes);
-  const columns = useColumns(92);
+  const columns = useColumns(106);
   const [activity, noteActivity] = useReducer((count) => count + 1, 0);
   const giveUp = useEffectEvent(onClose);
 

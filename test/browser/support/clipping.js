@@ -1,6 +1,6 @@
 /**
- * Runs in the page. Lists text that is cut short, or that sticks out of the window or of the box
- * that holds it, and controls that are too small for a thumb.
+ * Runs in the page. Lists text that is cut short or broken in mid-word, or that sticks out of the
+ * window or of the box that holds it, and controls that are too small for a thumb.
  */
 export function findLayoutFaults() {
   const SLACK = 1.5;
@@ -15,6 +15,11 @@ export function findLayoutFaults() {
     const { parentElement: holder, data } = texts.currentNode;
     if (!isShown(holder) || !data.trim()) continue;
     const range = document.createRange();
+    for (const { 0: word, index } of data.matchAll(/\p{L}+/gu)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (range.getClientRects().length > 1) faults.push(`"${word}" is broken`);
+    }
     range.selectNodeContents(texts.currentNode);
     const text = range.getBoundingClientRect();
     // A space at the end of a line hangs outside it.

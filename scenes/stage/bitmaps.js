@@ -29,17 +29,6 @@ export function drawBitmap(canvas, bitmap, density, paint) {
   else canvas.drawPicture(bitmap.stamp);
 }
 
-function formatOf(width, height) {
-  return { width, height, alphaType: PREMULTIPLIED, colorType: RGBA_8888 };
-}
-
-export function imageOf(Skia, pixels, width, height) {
-  const bytes = Skia.Data.fromBytes(pixels);
-  const image = Skia.Image.MakeImage(formatOf(width, height), bytes, width * 4);
-  bytes.dispose();
-  return image;
-}
-
 function fill(Skia, picture, density, left, top, width, height) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
@@ -47,7 +36,10 @@ function fill(Skia, picture, density, left, top, width, height) {
   canvas.scale(density, density);
   canvas.drawPicture(picture);
   // A surface's own snapshot need not be premultiplied, which would give shapes dark edges.
-  const image = imageOf(Skia, canvas.readPixels(0, 0, formatOf(width, height)), width, height);
+  const format = { width, height, alphaType: PREMULTIPLIED, colorType: RGBA_8888 };
+  const bytes = Skia.Data.fromBytes(canvas.readPixels(0, 0, format));
+  const image = Skia.Image.MakeImage(format, bytes, width * 4);
+  bytes.dispose();
   surface.dispose();
   return image;
 }

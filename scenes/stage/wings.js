@@ -1,16 +1,13 @@
 // Where one scene can wait, prepared, for the stage.
 import { Skia } from "@shopify/react-native-skia";
 import { PixelRatio } from "react-native";
-import { scheduleOnUI } from "react-native-worklets";
 
 import { loadScene } from "../loadScene.js";
 import { prepare } from "./preparation.js";
-import { wakeGraphics } from "./wakeGraphics.js";
 
 const SLICE_MS = 8;
 
 let waiting = null;
-let graphicsAwake = false;
 
 /** A scene's preparation (see preparation.js), which the caller disposes of. */
 export function callScene(id, screen, inputs) {
@@ -28,8 +25,6 @@ export function callScene(id, screen, inputs) {
 export function standBy(id, screen, inputs) {
   let timeout;
   function* work() {
-    if (!graphicsAwake) scheduleOnUI(wakeGraphics, Skia);
-    graphicsAwake = true;
     const mine = (waiting = callScene(id, screen, inputs));
     const fills = mine.fills();
     do yield;

@@ -3,7 +3,6 @@ import words from "../../locales/en/animalWords.js";
 import { prepare } from "../../scenes/stage/preparation.js";
 import * as projectors from "../../scenes/stage/projector.js";
 import { createSenses } from "../../scenes/stage/run.js";
-import { wakeGraphics } from "../../scenes/stage/wakeGraphics.js";
 import { loadSkia } from "../../scripts/scenes/skia.js";
 import { changedShare, requireScene } from "../support/scenes.js";
 import { createUiRuntime } from "../support/worklets.js";
@@ -63,9 +62,4 @@ test("a preparation that is never called for lets its bitmaps go", () => {
   expect(keptImages().length).toBeGreaterThan(0);
   preparation.dispose();
   expect(keptImages()).toHaveLength(0);
-});
-
-test("waking the graphics chip runs to its end as a serialised worklet", () => {
-  createUiRuntime()(wakeGraphics)(Skia);
-  expect([images.length, keptImages().length]).toEqual([1, 0]);
 });

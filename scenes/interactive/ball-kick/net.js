@@ -13,7 +13,7 @@ export function createNet(layout) {
   const half = layout.goalHalf - 24;
   const left = layout.centre - half;
   const right = layout.centre + half;
-  const strike = { x: 0, y: 0, age: BULGE_SECONDS, ends: [] };
+  const strike = { x: 0, y: 0, age: BULGE_SECONDS, knots: [], ends: [] };
   return Object.assign({ left, right, top: layout.crossbar + 16, bottom: layout.grassTop }, strike);
 }
 
@@ -27,8 +27,7 @@ export function bulgeOf(net) {
   return net.age < BULGE_SECONDS ? 1.6 * wobble(net.age, 1.3, 2.8) : 0;
 }
 
-/** Writes a knot's x and y at `index` of the list that `drawLines` takes. */
-function tie(net, bulge, column, row, index) {
+function placeKnot(net, bulge, column, row, knot) {
   let x = mix(net.left, net.right, column / NET_COLUMNS);
   let y = mix(net.top, net.bottom, row / NET_ROWS);
   if (column % NET_COLUMNS !== 0 && row % NET_ROWS !== 0) {
@@ -38,9 +37,17 @@ function tie(net, bulge, column, row, index) {
     x += dx * swelling * Math.sqrt(Math.sin((column / NET_COLUMNS) * Math.PI));
     y += (dy * 0.8 - 10) * swelling * Math.sin((row / NET_ROWS) * Math.PI);
   }
-  net.ends[index] = x;
-  net.ends[index + 1] = y;
-  return index + 2;
+  net.knots[knot * 2] = x;
+  net.knots[knot * 2 + 1] = y;
+}
+
+/** Writes the cord between two knots at `index` of the list that `drawLines` takes. */
+function tie({ knots, ends }, from, to, index) {
+  ends[index] = knots[from * 2];
+  ends[index + 1] = knots[from * 2 + 1];
+  ends[index + 2] = knots[to * 2];
+  ends[index + 3] = knots[to * 2 + 1];
+  return index + 4;
 }
 
 export function drawNet(canvas, net, art) {
@@ -51,16 +58,11 @@ export function drawNet(canvas, net, art) {
   }
   place(canvas, art.netPocket, net.x, net.y - 6, 1, 0, Math.max(0, bulge));
   let index = 0;
-  for (let column = 0; column < NET_COLUMNS; column++) {
-    for (let row = 0; row < NET_ROWS; row++) {
-      if (column > 0) {
-        index = tie(net, bulge, column, row, index);
-        index = tie(net, bulge, column, row + 1, index);
-      }
-      if (row > 0) {
-        index = tie(net, bulge, column, row, index);
-        index = tie(net, bulge, column + 1, row, index);
-      }
+  for (let column = 0, knot = 0; column <= NET_COLUMNS; column++) {
+    for (let row = 0; row <= NET_ROWS; row++, knot++) {
+      placeKnot(net, bulge, column, row, knot);
+      if (row > 0 && column % NET_COLUMNS !== 0) index = tie(net, knot - 1, knot, index);
+      if (column > 0 && row % NET_ROWS !== 0) index = tie(net, knot - NET_ROWS - 1, knot, index);
     }
   }
   canvas.drawLines(net.ends, art.cord);

@@ -16,11 +16,16 @@ export function createStore(services) {
     onFailed: () => store.dispatch(showToast("error", "saveFailed")),
   });
 
+  // All that a thunk changes before it returns is one save, which is under way before React renders.
+  let depth = 0;
   const saveChanges = (api) => (next) => (action) => {
     const before = api.getState().records;
-    const result = next(action);
-    if (api.getState().records !== before) saves.save();
-    return result;
+    depth++;
+    try {
+      return next(action);
+    } finally {
+      if (--depth === 0 && api.getState().records !== before) saves.save();
+    }
   };
 
   const queues = { saves, inReminderTurn: createTurns(), inImportTurn: createTurns() };
@@ -32,7 +37,7 @@ export function createStore(services) {
         // Both walk the whole history on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(saveChanges),
+      }).prepend(saveChanges),
     devTools: false,
   });
   return store;

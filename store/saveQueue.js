@@ -43,7 +43,6 @@ export function createSaveQueue({ database, getRecords, onSaved, onFailed }) {
   }
 
   return {
-    /** Starts after the current tick, so actions dispatched together are saved together. */
     save: () => inTurn(write),
 
     /** Runs a job that makes the store and the database agree by itself. Unsaved changes are dropped. */

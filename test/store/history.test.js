@@ -1,3 +1,4 @@
+import { SAVE } from "../../services/database/queries.js";
 import {
   selectDay,
   selectLatestMilestone,
@@ -33,6 +34,16 @@ test("two days added by hand and one timed make a 3-day streak", async () => {
   expect(lengthsIn(app)).toEqual([30, 60, 15]);
   expect(app.select(selectStreak)).toBe(3);
   expect(app.select(selectLatestMilestone).title).toBe("3-Day Streak");
+});
+
+test("a session and its unlocks are one statement, sent before anything else can run", async () => {
+  const { steps } = app.device;
+  steps.length = 0;
+  const saving = app.run(addSession(app, "2027-01-06", 60));
+  expect(steps).toEqual([SAVE]);
+  await saving;
+  expect(steps).toEqual([SAVE]);
+  expect(unlockedIn(await app.relaunch())).toEqual(["sessions-1"]);
 });
 
 test("deleting breaks the streak, and takes no milestone away", async () => {

@@ -8,22 +8,9 @@ import { useEffect, useMemo, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 
 import { useServices } from "../components/ServicesContext.js";
-import SessionEditorScreen from "../screens/history/SessionEditorScreen.js";
-import MilestoneCardScreen from "../screens/milestones/MilestoneCardScreen.js";
-import BabyStepScreen from "../screens/onboarding/BabyStepScreen.js";
-import GoalStepScreen from "../screens/onboarding/GoalStepScreen.js";
-import RemindersStepScreen from "../screens/onboarding/RemindersStepScreen.js";
-import PlayerScreen from "../screens/player/PlayerScreen.js";
-import EraseScreen from "../screens/settings/EraseScreen.js";
-import GoalScreen from "../screens/settings/GoalScreen.js";
-import PhotosScreen from "../screens/settings/PhotosScreen.js";
-import ProfileScreen from "../screens/settings/ProfileScreen.js";
-import ReadingScreen from "../screens/settings/ReadingScreen.js";
-import RemindersScreen from "../screens/settings/RemindersScreen.js";
 import { selectOnboarded } from "../store/selectors.js";
 import { usePalette } from "../theme/index.js";
 import { createLinking } from "./linking.js";
-import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -35,7 +22,6 @@ const BABY_PROOF = {
   navigationBarHidden: true,
 };
 
-// Metro inlines imports, so a screen given through getComponent is not loaded until it is opened.
 export default function RootNavigator() {
   const store = useStore();
   const services = useServices();
@@ -69,22 +55,59 @@ export default function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {onboarded ? (
           <>
-            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
-            <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={BABY_PROOF} />
-            <Stack.Screen name="SessionEditor" getComponent={() => SessionEditorScreen} />
-            <Stack.Screen name="MilestoneCard" getComponent={() => MilestoneCardScreen} />
-            <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
-            <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
-            <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
-            <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
-            <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />
-            <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => require("./TabNavigator.js").default} />
+            <Stack.Screen
+              name="Player"
+              getComponent={() => require("../screens/player/PlayerScreen.js").default}
+              options={BABY_PROOF}
+            />
+            <Stack.Screen
+              name="SessionEditor"
+              getComponent={() => require("../screens/history/SessionEditorScreen.js").default}
+            />
+            <Stack.Screen
+              name="MilestoneCard"
+              getComponent={() => require("../screens/milestones/MilestoneCardScreen.js").default}
+            />
+            <Stack.Screen
+              name="Profile"
+              getComponent={() => require("../screens/settings/ProfileScreen.js").default}
+            />
+            <Stack.Screen
+              name="Goal"
+              getComponent={() => require("../screens/settings/GoalScreen.js").default}
+            />
+            <Stack.Screen
+              name="Reminders"
+              getComponent={() => require("../screens/settings/RemindersScreen.js").default}
+            />
+            <Stack.Screen
+              name="Photos"
+              getComponent={() => require("../screens/settings/PhotosScreen.js").default}
+            />
+            <Stack.Screen
+              name="Reading"
+              getComponent={() => require("../screens/settings/ReadingScreen.js").default}
+            />
+            <Stack.Screen
+              name="Erase"
+              getComponent={() => require("../screens/settings/EraseScreen.js").default}
+            />
           </>
         ) : (
           <>
-            <Stack.Screen name="BabyStep" getComponent={() => BabyStepScreen} />
-            <Stack.Screen name="GoalStep" getComponent={() => GoalStepScreen} />
-            <Stack.Screen name="RemindersStep" getComponent={() => RemindersStepScreen} />
+            <Stack.Screen
+              name="BabyStep"
+              getComponent={() => require("../screens/onboarding/BabyStepScreen.js").default}
+            />
+            <Stack.Screen
+              name="GoalStep"
+              getComponent={() => require("../screens/onboarding/GoalStepScreen.js").default}
+            />
+            <Stack.Screen
+              name="RemindersStep"
+              getComponent={() => require("../screens/onboarding/RemindersStepScreen.js").default}
+            />
           </>
         )}
       </Stack.Navigator>

@@ -1,10 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import HistoryScreen from "../screens/history/HistoryScreen.js";
-import HomeScreen from "../screens/home/HomeScreen.js";
-import MilestonesScreen from "../screens/milestones/MilestonesScreen.js";
-import ScenesScreen from "../screens/scenes/ScenesScreen.js";
-import SettingsScreen from "../screens/settings/SettingsScreen.js";
 import PillTabBar from "./PillTabBar.js";
 
 const Tabs = createBottomTabNavigator();
@@ -15,11 +10,26 @@ export default function TabNavigator() {
       tabBar={(props) => <PillTabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tabs.Screen name="Scenes" getComponent={() => ScenesScreen} />
-      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
-      <Tabs.Screen name="Milestones" getComponent={() => MilestonesScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tabs.Screen
+        name="Home"
+        getComponent={() => require("../screens/home/HomeScreen.js").default}
+      />
+      <Tabs.Screen
+        name="Scenes"
+        getComponent={() => require("../screens/scenes/ScenesScreen.js").default}
+      />
+      <Tabs.Screen
+        name="History"
+        getComponent={() => require("../screens/history/HistoryScreen.js").default}
+      />
+      <Tabs.Screen
+        name="Milestones"
+        getComponent={() => require("../screens/milestones/MilestonesScreen.js").default}
+      />
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => require("../screens/settings/SettingsScreen.js").default}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useReducer, useState } from "react";
+import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
 import { standBy } from "../../scenes/stage/wings.js";
@@ -8,28 +7,11 @@ import useSceneInputs from "./layers/useSceneInputs.js";
 import PlayerWarmUp from "./PlayerWarmUp.js";
 import useScreenSize from "./useScreenSize.js";
 
-const SETTLING_MS = 250;
-
-function Standby({ warm, onWarm }) {
+/** Gets the scene that Start would open ready, after warming the player up if it is not `warm`. */
+export default function SceneStandby({ warm, onWarm }) {
   const { id } = useSelector(selectStartScene);
   const screen = useScreenSize();
   const { inputs } = useSceneInputs(id);
   useEffect(() => (warm ? standBy(id, screen, inputs) : undefined), [warm, id, screen, inputs]);
   return !warm && <PlayerWarmUp sceneId={id} screen={screen} inputs={inputs} onDone={onWarm} />;
-}
-
-/** Gets the scene that Start would open ready, once the screen that holds it has been shown. */
-export default function SceneStandby() {
-  const [settled, setSettled] = useState(false);
-  const [warm, markWarm] = useReducer(() => true, false);
-  useFocusEffect(
-    useCallback(() => {
-      const timeout = setTimeout(() => setSettled(true), SETTLING_MS);
-      return () => {
-        clearTimeout(timeout);
-        setSettled(false);
-      };
-    }, []),
-  );
-  return settled && <Standby warm={warm} onWarm={markWarm} />;
 }

@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -36,6 +35,8 @@ function Grabber() {
  * gives it back. Without `onClose`, only its own buttons dismiss it.
  */
 export default function Sheet({ title, lead, footer, onClose, onActivity, children }) {
+  // An import would load the library, and Reanimated with it, at launch.
+  const { default: BottomSheet, BottomSheetView } = require("@gorhom/bottom-sheet");
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomGap() + spacing.xs;

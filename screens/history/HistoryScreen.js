@@ -9,7 +9,7 @@ import TrendsSection from "../../components/history/TrendsSection.js";
 import StartButton from "../../components/home/StartButton.js";
 import Button from "../../components/ui/Button.js";
 import EmptyState from "../../components/ui/EmptyState.js";
-import Later from "../../components/ui/Later.js";
+import Later, { useLater } from "../../components/ui/Later.js";
 import Screen from "../../components/ui/Screen.js";
 import Segments from "../../components/ui/Segments.js";
 import TabTitle from "../../components/ui/TabTitle.js";
@@ -93,6 +93,7 @@ const History = memo(function History({ rows, navigation }) {
 
 /** The list starts below the fold, so it can follow the figures. */
 export default function HistoryScreen({ navigation }) {
-  const rows = useDeferredValue(useSelector(selectTimeline), NO_ROWS);
+  const due = useLater();
+  const rows = useDeferredValue(useSelector((state) => (due ? selectTimeline(state) : NO_ROWS)));
   return <History rows={rows} navigation={navigation} />;
 }

@@ -1,12 +1,12 @@
 import { useSelector } from "react-redux";
 
 import FavouritesRow from "../../components/home/FavouritesRow.js";
+import Groundwork from "../../components/home/Groundwork.js";
 import HomeHeader from "../../components/home/HomeHeader.js";
 import LatestMilestoneCard from "../../components/home/LatestMilestoneCard.js";
 import StartButton from "../../components/home/StartButton.js";
 import TodayCard from "../../components/home/TodayCard.js";
 import TodayHero from "../../components/home/TodayHero.js";
-import SceneStandby from "../../components/player/SceneStandby.js";
 import usePlay from "../../components/scenes/usePlay.js";
 import Screen from "../../components/ui/Screen.js";
 import { selectTodaySummary } from "../../store/selectors.js";
@@ -21,7 +21,7 @@ export default function HomeScreen({ navigation }) {
       <TodayCard day={day} />
       <FavouritesRow onPlay={play} />
       <LatestMilestoneCard onPress={() => navigation.navigate("Milestones")} />
-      <SceneStandby />
+      <Groundwork />
     </Screen>
   );
 }

@@ -11,11 +11,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-// Metro loads these two, and Skia with them, only when they are opened. Jest would at once.
-jest.mock("../../screens/player/PlayerScreen.js", () => () => null);
-jest.mock("../../navigation/TabNavigator.js", () => () => null);
+// Skia's canvas needs a phone or a browser.
+jest.mock("../../components/player/SceneStandby.js", () => () => null);
 
-test("index.js reaches onboarding without the native module, and finishes it for real", async () => {
+test("index.js goes through onboarding to Home without the native module", async () => {
   const { ExpoSQLite, files } = await createSqliteModule();
   const { centre, modules } = createNotificationModules("iOS");
   const { ExpoSplashScreen } = launchOn("ios", {
@@ -44,6 +43,8 @@ test("index.js reaches onboarding without the native module, and finishes it for
   await press("Continue");
   expect(centre.dialogs).toBe(0);
   await press("Turn on reminders");
+
+  await app.findByRole("button", { name: /^Start/ }, patiently);
 
   const { database } = files.get("/app/SQLite/liftling.db");
   await waitFor(() => {

@@ -29,6 +29,12 @@ export function scaleMatrix(matrix, x, y) {
   matrix.d *= y;
 }
 
+/** Slides each point to the right by `slope` for each unit that it lies below the origin. */
+export function leanMatrix(matrix, slope) {
+  matrix.c += matrix.a * slope;
+  matrix.d += matrix.b * slope;
+}
+
 /** Turns clockwise about (x, y). */
 export function rotateMatrix(matrix, degrees, x, y) {
   const { a, b, c, d } = matrix;

@@ -3,6 +3,7 @@ import { drawBitmap } from "./bitmaps.js";
 import {
   copyMatrix,
   createMatrix,
+  leanMatrix,
   reachesScreen,
   rotateMatrix,
   scaleMatrix,
@@ -103,6 +104,7 @@ export function createSceneCanvas(Skia, pixelRatio, bitmaps) {
     translate: (x, y) => translateMatrix(matrix, x, y),
     rotate: (degrees, x = 0, y = 0) => rotateMatrix(matrix, degrees, x, y),
     scale: (x, y) => scaleMatrix(matrix, x, y),
+    lean: (slope) => leanMatrix(matrix, slope),
     pixelsPerUnit: () => Math.hypot(matrix.a, matrix.b) * pixelRatio,
     clipPath(outline) {
       enterTarget();

@@ -1,7 +1,7 @@
 "worklet";
 import { mix, ramp, swell, wave, wobble } from "../../kit/motion.js";
 import { drawParticles } from "../../kit/particles.js";
-import { animate, enter, paintShader, perform, place, stretch } from "../../kit/place.js";
+import { animate, enter, paintShader, perform, place, placeAll, stretch } from "../../kit/place.js";
 import { DRAWN_RADIUS } from "./balls.js";
 import { ballScreenY, groundY, starX } from "./layout.js";
 import { drawNet } from "./net.js";
@@ -109,7 +109,7 @@ export function draw(canvas, world, art) {
   drawNet(canvas, world.net, art);
   drawShadows(canvas, world, art);
   drawBalls(canvas, world, art, true);
-  place(canvas, art.goalFrame);
+  placeAll(canvas, art.goalFrame);
   perform(canvas, art.keeper, world.keeper);
   drawBalls(canvas, world, art, false);
   if (isPartying(world.score)) drawBalloons(canvas, world, art);

@@ -25,6 +25,7 @@ import {
   rect,
   repeat,
 } from "../../kit/shapes.js";
+import { RAY_SWAY, RAY_TILT, SUN_ACROSS, SUN_HEIGHT } from "./sizes.js";
 
 // Layers reach this far past the screen, so that tilt never shows their ends.
 const BLEED = 30;
@@ -55,27 +56,28 @@ function specks(count, { width, top, bottom }, colour) {
 
 const reefRise = (height) => 60 + height * 0.17;
 
-function water({ width, height }) {
-  const aboveReef = rect(-1, -1, width + 2, height - reefRise(height) + 24);
-  const depths = ["#27AEE0", [0.2, "#1C86D6"], [0.52, "#1C66C6"], [0.85, "#1F4DAC"], "#1F419C"];
-  return group(
-    { clip: aboveReef },
-    rect(-1, -1, width + 2, height + 2, linear(depths)),
-    rect(0, 0, width, height * 0.4, radial(["#B5FFF38C", "#7DEBFF00"], [0.55, 0], 0.8)),
-    specks(22, { width, top: 40, bottom: height * 0.8 }, "#C8F4FF38"),
-  );
-}
-
-function rays({ height }) {
-  const reach = height * 0.66 + 120;
+function rays(height) {
+  const reach = height * 0.66 + SUN_HEIGHT;
   const light = linear([[0.2, "#D6FFFA12"], "#D6FFFA00"]);
   const beam = (foot, half) =>
     [1, 0.72, 0.44].map((share) =>
       path(`M0 0L${foot - half * share} ${reach}h${half * share * 2}Z`, light),
     );
-  return joint(
-    { sway: { rotate: 3, rate: 0.06 } },
-    group({ detail: 1 / 2 }, beam(-250, 50), beam(-90, 66), beam(60, 40), beam(200, 58)),
+  return [beam(-250, 50), beam(-90, 66), beam(60, 40), beam(200, 58)];
+}
+
+/** The water and the rays in it, as one sprite that leans from the sun. Its origin is at the sun. */
+function water({ width, height }) {
+  const depth = height - reefRise(height) + 23;
+  const spare = (depth + SUN_HEIGHT) * (RAY_SWAY + RAY_TILT) + 4;
+  const across = (bottom, fill) => rect(-spare, -4, width + spare * 2, bottom + 4, fill);
+  const depths = ["#27AEE0", [0.2, "#1C86D6"], [0.52, "#1C66C6"], [0.85, "#1F4DAC"], "#1F419C"];
+  return group(
+    { x: -width * SUN_ACROSS, y: SUN_HEIGHT, clip: across(depth), detail: 1 / 2 },
+    across(height, linear(depths)),
+    ellipse(width * SUN_ACROSS, 0, width * 0.8, height * 0.32, radial(["#B5FFF38C", "#7DEBFF00"])),
+    specks(22, { width, top: 40, bottom: height * 0.8 }, "#C8F4FF38"),
+    group({ x: width * SUN_ACROSS, y: -SUN_HEIGHT }, rays(height)),
   );
 }
 

@@ -4,7 +4,15 @@ import { animate, drawPart, enter, perform, place } from "../../kit/place.js";
 import { NOBODY } from "./bubbles.js";
 import { RING_SECONDS } from "./effects.js";
 import { FREE } from "./friends.js";
-import { DRAWN_RADII, GIANT, RING_RADIUS } from "./sizes.js";
+import {
+  DRAWN_RADII,
+  GIANT,
+  RAY_SWAY,
+  RAY_TILT,
+  RING_RADIUS,
+  SUN_ACROSS,
+  SUN_HEIGHT,
+} from "./sizes.js";
 
 const WHALE_SPEED = 9;
 const SHOAL_SPEED = 17;
@@ -15,7 +23,10 @@ export function drawBackdrop(canvas, world, art) {
   const { width, height, time, tiltX } = world;
   const whaleX = wrap(width * 0.25 + time * WHALE_SPEED, -OFFSTAGE, width + OFFSTAGE);
   const shoalX = wrap(width * 0.84 - time * SHOAL_SPEED, -OFFSTAGE, width + OFFSTAGE);
-  place(canvas, art.water);
+  enter(canvas, width * SUN_ACROSS, -SUN_HEIGHT);
+  canvas.lean(tiltX * RAY_TILT - wave(time, 0.06) * RAY_SWAY);
+  drawPart(canvas, art.water, world);
+  canvas.restore();
   animate(
     canvas,
     art.whale,
@@ -24,7 +35,6 @@ export function drawBackdrop(canvas, world, art) {
     18 + height * 0.16 + wave(time, 0.07) * 6,
     0.76,
   );
-  animate(canvas, art.rays, world, width * 0.55, -120, 1, tiltX * -5);
   place(canvas, art.farReef, tiltX * -6, height);
   enter(canvas, shoalX - tiltX * 8, height * 0.6 - 70 + wave(time, 0.09) * 16, -1, 1);
   drawPart(canvas, art.shoal, world);

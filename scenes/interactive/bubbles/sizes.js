@@ -8,3 +8,10 @@ export const GIANT = [102, 118];
 export const DRAWN_RADII = [SMALL[1], MEDIUM[1], GIANT[1]];
 export const RING_RADIUS = 70;
 export const TINT_COUNT = 4;
+
+// The sun stands this share of the way across, and this far above the screen.
+export const SUN_ACROSS = 0.55;
+export const SUN_HEIGHT = 120;
+// The most that its rays lean for each unit of depth, by themselves and with tilt.
+export const RAY_SWAY = 0.052;
+export const RAY_TILT = 0.087;

@@ -78,16 +78,21 @@ function starBoard(layout) {
   ];
 }
 
+/** In three pieces, which leave out the empty goal mouth. */
 function goalFrame(layout) {
   const { centre, goalHalf, crossbar, goalLine } = layout;
   const [left, right] = [centre - goalHalf, centre + goalHalf];
   const frame = `M${left} ${goalLine - 2}V${crossbar + 12}q0-12 12-12H${right - 12}q12 0 12 12V${goalLine - 2}`;
-  return part(
+  const whole = [
     [left, right].map((x) => contactShadow(x + 2, goalLine + 4, 22)),
     line(frame, "#C9D8F4", POST_RADIUS * 2 + 1),
     group({ x: -1.3, y: -1.5 }, line(frame, "#FFFFFF", POST_RADIUS * 2 - 3)),
     starBoard(layout),
-  );
+  ];
+  const postTop = crossbar + 20;
+  const post = (x) => rect(x - 24, postTop, 52, goalLine + 16 - postTop);
+  const top = rect(left - 12, 0, goalHalf * 2 + 24, postTop + 2);
+  return [post(left), post(right), top].map((clip) => group({ clip }, whole));
 }
 
 export function goal(layout) {

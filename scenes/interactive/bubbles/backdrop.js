@@ -29,6 +29,8 @@ import { RAY_SWAY, RAY_TILT, SUN_ACROSS, SUN_HEIGHT } from "./sizes.js";
 
 // Layers reach this far past the screen, so that tilt never shows their ends.
 const BLEED = 30;
+// A sprite of half detail fades out over its last pixel or two.
+const SOFT_EDGE = 24;
 const GREEN = ["#8BEBB0", "#1FA58F"];
 const TEAL = ["#35BDBB", "#1B6CA8"];
 const HAZE = ["#4A9FE4", "#3379D0"];
@@ -68,9 +70,10 @@ function rays(height) {
 
 /** The water and the rays in it, as one sprite that leans from the sun. Its origin is at the sun. */
 function water({ width, height }) {
-  const depth = height - reefRise(height) + 23;
-  const spare = (depth + SUN_HEIGHT) * (RAY_SWAY + RAY_TILT) + 4;
-  const across = (bottom, fill) => rect(-spare, -4, width + spare * 2, bottom + 4, fill);
+  const depth = height - reefRise(height) + 16 + SOFT_EDGE;
+  const spare = (depth + SUN_HEIGHT) * (RAY_SWAY + RAY_TILT) + SOFT_EDGE;
+  const across = (bottom, fill) =>
+    rect(-spare, -SOFT_EDGE, width + spare * 2, bottom + SOFT_EDGE, fill);
   const depths = ["#27AEE0", [0.2, "#1C86D6"], [0.52, "#1C66C6"], [0.85, "#1F4DAC"], "#1F419C"];
   return group(
     { x: -width * SUN_ACROSS, y: SUN_HEIGHT, clip: across(depth), detail: 1 / 2 },

@@ -72,6 +72,17 @@ describe("iOS", () => {
     }
   });
 
+  test("a release writes its source map outside the app", () => {
+    const { buildSettings } = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(
+      IOSConfig.XcodeUtils.getPbxproj(project.root),
+      { targetName: "Liftling", buildConfiguration: "Release" },
+    );
+    expect(unquote(buildSettings.SOURCEMAP_FILE)).toMatch(/^\$\(DERIVED_FILE_DIR\)\//);
+    expect(readText(ROOT, "node_modules/react-native/scripts/react-native-xcode.sh")).toContain(
+      '"$SOURCEMAP_FILE"',
+    );
+  });
+
   test("the widget builds its folder, and the app builds the intents and the shared reader", () => {
     const [{ value }] = target("LiftlingWidget").fileSystemSynchronizedGroups;
     expect(objects.PBXFileSystemSynchronizedRootGroup[value].path).toBe("widget");
@@ -246,6 +257,11 @@ describe("Android", () => {
     expect(read("android/app/src/main/java/com/liftling/app/MainActivity.kt")).toMatch(
       /fun onCreate.*LAUNCHED_FROM_HISTORY.*intent\.data = null.*super\.onCreate/s,
     );
+  });
+
+  test("a release is optimised, and keeps function names only in its source map", () => {
+    const [, flags] = read("android/app/build.gradle").match(/^react \{\s+hermesFlags = (.*)/m);
+    expect(JSON.parse(flags)).toEqual(["-O", "-output-source-map", "-fstrip-function-names"]);
   });
 
   test("it has every icon, and a splash in the page colour of each theme", () => {

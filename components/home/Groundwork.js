@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useEffect, useReducer, useState } from "react";
 
 const SETTLING_MS = 250;
@@ -12,7 +12,10 @@ function Standby(props) {
 /** Mounts the other tabs while `wanted`, one at a time so that a tap waits for one at most. */
 function useTabPreloading(wanted) {
   const navigation = useNavigation();
-  const [waiting, setWaiting] = useState(() => navigation.getState().routeNames.slice(1));
+  const route = useRoute();
+  const [waiting, setWaiting] = useState(() =>
+    navigation.getState().routeNames.filter((name) => name !== route.name),
+  );
   useEffect(() => {
     if (!wanted || waiting.length === 0) return undefined;
     const timeout = setTimeout(() => {

@@ -31,6 +31,23 @@ function SceneStage({ sceneId, screen, inputs, playing, senses, world, onEvent, 
       });
   }, [projector, releaseOldest]);
 
+  const showFrame = useCallback(
+    (seconds) => {
+      "worklet";
+      const machine = projector.get();
+      const emit = (name, touched) => scheduleOnRN(onEvent, name, touched === true);
+      try {
+        const next = project(machine, senses.get(), seconds, emit);
+        if (next === null) return;
+        picture.set(next);
+        world.modify(() => machine.run.world);
+      } catch {
+        scheduleOnRN(onError);
+      }
+    },
+    [projector, senses, picture, world, onEvent, onError],
+  );
+
   useEffect(() => {
     let showing;
     try {
@@ -48,24 +65,17 @@ function SceneStage({ sceneId, screen, inputs, playing, senses, world, onEvent, 
       } catch {
         scheduleOnRN(onError);
       }
+      // A stage that is not playing has to fit a turned screen too.
+      showFrame(0);
     }, showing);
-  }, [sceneId, screen, inputs, projector, releaseOldest, onError]);
+  }, [sceneId, screen, inputs, projector, releaseOldest, showFrame, onError]);
 
   const onFrame = useCallback(
     ({ timeSincePreviousFrame }) => {
       "worklet";
-      const machine = projector.get();
-      const emit = (name, touched) => scheduleOnRN(onEvent, name, touched === true);
-      try {
-        const next = project(machine, senses.get(), (timeSincePreviousFrame ?? 0) / 1000, emit);
-        if (next === null) return;
-        picture.set(next);
-        world.modify(() => machine.run.world);
-      } catch {
-        scheduleOnRN(onError);
-      }
+      showFrame((timeSincePreviousFrame ?? 0) / 1000);
     },
-    [projector, senses, picture, world, onEvent, onError],
+    [showFrame],
   );
   const frames = useFrameCallback(onFrame, false);
   useEffect(() => frames.setActive(playing), [frames, playing]);

@@ -2,6 +2,7 @@ import sharp from "sharp";
 
 import { SCENES } from "../../data/scenes.js";
 import { expect, test } from "./support/fixtures.js";
+import { playExactly } from "./support/sessions.js";
 
 test.beforeEach(async ({ page, parent }) => {
   await page.goto("/");
@@ -58,6 +59,15 @@ test("turning the phone composes the scene afresh", async ({ page, parent }) => 
   const farSide = { x: 500, y: 100, width: 344, height: 180 };
   await expect.poll(async () => isDrawn(await glance(page, farSide))).toBe(true);
   await expect(page.getByTestId("name").getByText("M")).toBeInViewport();
+});
+
+test("the scene behind the summary turns with the phone", async ({ page, parent }) => {
+  await page.clock.install();
+  await playExactly({ page, parent }, 12, () => parent.followLink("scene/bubbles"));
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(parent.button("Done")).toBeInViewport({ ratio: 1 });
+  const besideSheet = { x: 780, y: 0, width: 64, height: 390 };
+  await expect.poll(async () => isDrawn(await glance(page, besideSheet))).toBe(true);
 });
 
 test.describe("the scene that waits behind Start", () => {

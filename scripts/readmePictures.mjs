@@ -1,4 +1,4 @@
-// Remakes the README's two pictures, after npm run screenshots: npm run readme
+// Remakes the README's two pictures: npm run readme
 import sharp from "sharp";
 
 import { SCENES } from "../data/scenes.js";

@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
@@ -6,6 +7,8 @@ const app = require("../metro.config.js");
 
 const config = getDefaultConfig(__dirname);
 
+// Metro would use only one of two cores.
+config.maxWorkers = availableParallelism();
 config.watchFolders = [path.resolve(__dirname, "..")];
 config.resolver.assetExts.push("wasm");
 config.transformer.getTransformOptions = app.transformer.getTransformOptions;
